@@ -1,0 +1,21 @@
+import { configRoutes } from './routes/config.ts';
+import { homeRoutes } from './routes/home.ts';
+import { ledgerRoutes } from './routes/ledger.ts';
+import { sandboxRoutes } from './routes/sandbox.ts';
+import { sessionRoutes } from './routes/sessions.ts';
+import { transactionRoutes } from './routes/transactions.ts';
+import { transferRoutes } from './routes/transfers.ts';
+import { uploadRoutes } from './routes/uploads.ts';
+import { webhookRoutes } from './routes/webhooks.ts';
+
+export const ROUTES = {
+  ...configRoutes,
+  ...homeRoutes,
+  ...ledgerRoutes,
+  ...sandboxRoutes,
+  ...sessionRoutes,
+  ...transactionRoutes,
+  ...transferRoutes,
+  ...uploadRoutes,
+  ...webhookRoutes,
+};

@@ -1,0 +1,28 @@
+import Type, { type Static } from 'typebox';
+import { Done, Nullable, OneOf, RequiredText, Text } from '../fields.ts';
+import type { RouteTable } from '../route-spec.ts';
+
+/** Not closed, since a sender may add fields at any time. */
+export const PaymentEvent = Type.Object({
+  event: RequiredText(100),
+  data: Type.Object({
+    reference: RequiredText(200),
+    amount: Type.Unsafe<number | string>({ type: ['number', 'string'], description: 'decimal naira' }),
+    currency: RequiredText(10),
+    status: OneOf(['SUCCESSFUL', 'FAILED']),
+    account_number: Type.Optional(Nullable(Text(40))),
+    sender_name: Type.Optional(Nullable(Text(1000))),
+    sender_bank: Type.Optional(Nullable(Text(1000))),
+    narration: Type.Optional(Nullable(Text(1000))),
+  }),
+});
+export type PaymentEvent = Static<typeof PaymentEvent>;
+
+export const webhookRoutes = {
+  'POST /webhooks/payments': {
+    summary: "A credit or a payment's result, signed in x-webhook-signature",
+    access: 'webhook',
+    body: PaymentEvent,
+    response: Done,
+  },
+} satisfies RouteTable;
