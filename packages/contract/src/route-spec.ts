@@ -23,3 +23,7 @@ export interface RouteSpec {
 
 /** Keyed by method and path. A path parameter named `id`, or ending in `Id`, is a UUID. */
 export type RouteTable = Record<`${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`, RouteSpec>;
+
+export function hasRole(held: StaffRole, needed: StaffRole): boolean {
+  return STAFF_ROLES.indexOf(held) >= STAFF_ROLES.indexOf(needed);
+}

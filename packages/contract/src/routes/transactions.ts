@@ -1,6 +1,6 @@
 import { CHARGE_KINDS } from '@naira/rules';
 import Type, { type Static } from 'typebox';
-import { Closed, Id, Instant, LagosDay, Money, Nullable, OneOf, Page, pageFields } from '../fields.ts';
+import { Closed, Id, Instant, LagosDay, Money, Nullable, OneOf, Page, Text, pageFields } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
 
 export const TransactionType = OneOf([
@@ -89,7 +89,7 @@ export const transactionRoutes = {
       status: Type.Optional(TransactionStatus),
       from: Type.Optional(LagosDay),
       to: Type.Optional(LagosDay),
-      reference: Type.Optional(Id),
+      reference: Type.Optional(Text(200)),
       ...pageFields,
     }),
     response: Page(Transaction),

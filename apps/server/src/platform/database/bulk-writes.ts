@@ -1,0 +1,76 @@
+import { CompiledQuery, type Insertable, type Selectable } from 'kysely';
+import type { Db, Tables } from './tables.ts';
+
+type Row = Record<string, unknown>;
+
+/** All rows for one table must have the same fields. They are read at the flush, so later changes count. */
+export interface BulkWrites {
+  insert<Table extends keyof Tables>(table: Table, row: Insertable<Tables[Table]>): void;
+  /** Sets `columns` on the stored row with the same `key`. One row is updated at most once. */
+  update<Table extends keyof Tables>(
+    table: Table,
+    shape: UpdateShape<Selectable<Tables[Table]>>,
+    row: Partial<Selectable<Tables[Table]>>,
+  ): void;
+}
+
+export interface UpdateShape<Stored> {
+  key: keyof Stored & string;
+  columns: readonly (keyof Stored & string)[];
+}
+
+interface Group {
+  table: string;
+  shape?: { key: string; columns: readonly string[] };
+  rows: Set<Row>;
+}
+
+/** Gathers rows for any number of tables and writes them in a single statement: one round trip a batch. */
+export function createBulkWrites(): { writes: BulkWrites; flush: (db: Db) => Promise<void> } {
+  const groups = new Map<unknown, Group>();
+
+  function add(table: string, shape: Group['shape'], row: object): void {
+    const group = groups.get(shape ?? table) ?? { table, shape, rows: new Set() };
+    groups.set(shape ?? table, group);
+    group.rows.add(row as Row);
+  }
+
+  async function flush(db: Db): Promise<void> {
+    if (groups.size === 0) return;
+    const parts = [...groups.values()].map(statementFor);
+    const steps = parts.map(({ text }, index) => `write${index} as (${text(`$${index + 1}::text::json`)})`);
+    const payloads = parts.map(({ payload }) => payload);
+    await db.executeQuery(CompiledQuery.raw(`with ${steps.join(', ')} select`, payloads));
+  }
+
+  return {
+    writes: { insert: (table, row) => add(table, undefined, row), update: add },
+    flush,
+  };
+}
+
+function statementFor({ table, shape, rows }: Group): { text: (json: string) => string; payload: string } {
+  const [firstRow = {}] = rows;
+  const fields = shape ? [shape.key, ...shape.columns] : Object.keys(firstRow);
+  const columns = fields.map(snakeCase);
+  const name = snakeCase(table);
+
+  const records = Array.from(rows, (row) => {
+    const record: Row = {};
+    columns.forEach((column, index) => (record[column] = row[fields[index] ?? ''] ?? undefined));
+    return record;
+  });
+
+  const text = (json: string): string => {
+    const source = `json_populate_recordset(null::${name}, ${json}) given`;
+    if (!shape) return `insert into ${name} (${columns.join()}) select ${columns.join()} from ${source}`;
+    const [key, ...changed] = columns;
+    const assignments = changed.map((column) => `${column} = given.${column}`);
+    return `update ${name} set ${assignments.join()} from ${source} where ${name}.${key} = given.${key}`;
+  };
+  return { text, payload: JSON.stringify(records) };
+}
+
+function snakeCase(name: string): string {
+  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+}

@@ -1,0 +1,39 @@
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import type { Db } from './tables.ts';
+
+/** Messages between the nodes that share a database. */
+export interface Broadcast {
+  send(payloads: string[]): Promise<void>;
+  listen(listener: { onPayload(payload: string): void; onResumed(): void }): Promise<void>;
+}
+
+export interface Database {
+  db: Db;
+  broadcast: Broadcast;
+  close(): Promise<void>;
+}
+
+const INT8 = 20;
+const DATE = 1082;
+const NUMERIC = 1700;
+
+/** By type id. Days stay strings; `bigint` and its sums become numbers, and never lose a digit silently. */
+export const PARSERS: Record<number, (text: string) => unknown> = {
+  [INT8]: exactNumber,
+  [NUMERIC]: exactNumber,
+  [DATE]: (text) => text,
+};
+
+function exactNumber(text: string): number {
+  const value = Number(text);
+  if (Math.abs(value) > Number.MAX_SAFE_INTEGER)
+    throw new RangeError(`${text} is too large: select it as text`);
+  return value;
+}
+
+export function queryBuilderOn(pool: PostgresPool): Db {
+  return new Kysely({
+    dialect: new PostgresDialect({ pool }),
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+}

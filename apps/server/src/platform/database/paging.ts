@@ -1,0 +1,28 @@
+import { type SelectQueryBuilder, sql } from 'kysely';
+
+const DEFAULT_PAGE = 30;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+/**
+ * One page of `query` by keyset, so that the last page costs what the first does. Ids sort by time.
+ * Where the query joins tables, `idColumn` says whose id it selects.
+ */
+export async function pageOf<Schema, Table extends keyof Schema, Row extends { id: string }, Item>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  { cursor, limit = DEFAULT_PAGE }: { cursor?: string; limit?: number },
+  present: (row: Row) => Item,
+  { idColumn = 'id', oldestFirst = false } = {},
+): Promise<Page<Item>> {
+  const id = sql.ref(idColumn);
+  const rest = cursor ? query.where(id, oldestFirst ? '>' : '<', cursor) : query;
+  const rows = (await rest
+    .orderBy(id, oldestFirst ? 'asc' : 'desc')
+    .limit(limit + 1)
+    .execute()) as Row[];
+  const page = rows.slice(0, limit);
+  return { items: page.map(present), nextCursor: rows.length > limit ? (page.at(-1)?.id ?? null) : null };
+}

@@ -1,0 +1,17 @@
+import type { Config } from '@naira/rules';
+import { toJson } from './database/tables.ts';
+import { EVERYONE } from './live.ts';
+import type { Work } from './work.ts';
+
+/** Puts a config in force on every node and in every open app, once `work` commits. */
+export async function saveConfig(
+  work: Work,
+  change: { config: Config; reason: string; changedBy: string | null },
+): Promise<void> {
+  await work.db
+    .insertInto('configVersions')
+    .values({ ...change, config: toJson(change.config), createdAt: work.now })
+    .execute();
+  work.afterCommit(() => work.context.config.reload());
+  work.changed(EVERYONE, ['config']);
+}

@@ -1,0 +1,4 @@
+/** Something that the operator must put right. The command prints its message without a stack. */
+export class StartupError extends Error {
+  override readonly name = 'StartupError';
+}
