@@ -1,0 +1,41 @@
+import { newId } from '../platform/ids.ts';
+import type { Work } from '../platform/work.ts';
+import type { Channel } from '../providers/notifier.ts';
+
+export const SEND_MESSAGES = 'send messages';
+
+export interface Notice {
+  /** The customer to tell. Someone who is not one yet has only a `phone`. */
+  userId?: string;
+  phone?: string;
+  title: string;
+  /** Stands alone, since an SMS has no title. */
+  text: string;
+  /** The app's path for the thing that it is about, such as `/transactions/<id>`. */
+  link?: string;
+  /** Besides the app's own list. */
+  channels?: Channel[];
+  isSecret?: boolean;
+}
+
+/** Queues a notice with the change that causes it. It is sent after the commit, so it can never block a payment. */
+export function notify(work: Work, { userId, channels = [], isSecret = false, ...notice }: Notice): void {
+  const { keys, dueWork } = work.context;
+  work.atCommit.insert('outbox', {
+    id: newId(work.now),
+    userId: userId ?? null,
+    phone: notice.phone ?? null,
+    title: notice.title,
+    text: isSecret ? keys.seal(notice.text) : notice.text,
+    isSecret,
+    link: notice.link ?? null,
+    channels,
+    unsent: channels,
+    attempts: 0,
+    nextAttemptAt: channels.length > 0 ? work.now : null,
+    failure: null,
+    createdAt: work.now,
+  });
+  if (channels.length > 0) work.afterCommit(() => dueWork.wake(SEND_MESSAGES));
+  if (userId && !isSecret) work.changed(userId, ['home', 'notifications']);
+}

@@ -1,0 +1,75 @@
+import { MINUTE_MS, SECOND_MS, later } from '@naira/rules';
+import pLimit from 'p-limit';
+import type { Context } from '../platform/context.ts';
+import { claimDue, earliestDue } from '../platform/database/claim-due.ts';
+import { anyOf } from '../platform/database/tables.ts';
+import type { Job } from '../platform/due-work.ts';
+import { transact } from '../platform/work.ts';
+import { SEND_MESSAGES } from './notify.ts';
+import { type Contact, messagesFor } from './outbox-messages.ts';
+import { type StaffQueue, queueChanged } from './queues.ts';
+import type { OutboxRow } from './schema.ts';
+
+const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
+const CLAIM = { table: 'outbox', column: 'nextAttemptAt', most: 400, leaseMs: 5 * MINUTE_MS } as const;
+const SENDS_AT_ONCE = 40;
+const PROGRESS = { key: 'id', columns: ['unsent', 'attempts', 'nextAttemptAt', 'failure'] } as const;
+
+export const failedMessagesQueue: StaffQueue = {
+  name: 'failed-messages',
+  waiting: (db) => db.selectFrom('outbox').select('id').where('failure', 'is not', null),
+};
+
+export const sendMessages: Job<Context> = {
+  name: SEND_MESSAGES,
+  dueSince: (context) => earliestDue(context, CLAIM),
+  async run(context) {
+    const notices = await claimDue(context, CLAIM);
+    if (notices.length === 0) return 0;
+
+    const contacts = await contactsOf(context, notices);
+    const progress = await pLimit(SENDS_AT_ONCE).map(notices, (notice) =>
+      attempt(context, notice, contacts.get(notice.userId ?? '')),
+    );
+    await transact(context, (work) => {
+      progress.forEach((row) => work.atCommit.update('outbox', PROGRESS, row));
+      if (progress.some((row) => row.failure)) queueChanged(work, failedMessagesQueue.name);
+    });
+    return notices.length;
+  },
+};
+
+async function contactsOf({ db }: Context, notices: OutboxRow[]): Promise<Map<string, Contact>> {
+  const userIds = notices.flatMap((notice) => notice.userId ?? []);
+  const users = await db
+    .selectFrom('users')
+    .select(['id', 'phone', 'email'])
+    .where('id', '=', anyOf(userIds))
+    .execute();
+  return new Map(users.map((user) => [user.id, user]));
+}
+
+/** Only the channels that failed are tried again. */
+async function attempt(
+  context: Context,
+  notice: OutboxRow,
+  contact: Contact | undefined,
+): Promise<Partial<OutboxRow>> {
+  const unsent: OutboxRow['unsent'] = [];
+  let failure: string | null = null;
+  for (const message of messagesFor(context.keys, notice, notice.unsent, contact)) {
+    try {
+      await context.providers.notifier.send(message);
+    } catch (error) {
+      unsent.push(message.channel);
+      failure = error instanceof Error ? error.message : String(error);
+    }
+  }
+
+  const progress = { id: notice.id, unsent, attempts: notice.attempts + 1 };
+  const delayMs = RETRY_DELAYS_MS[notice.attempts];
+  if (unsent.length === 0) return progress;
+  if (delayMs !== undefined) return { ...progress, nextAttemptAt: later(context.clock.now(), delayMs) };
+  context.log.error({ noticeId: notice.id, channels: unsent, failure }, 'A message could not be sent');
+  return { ...progress, failure };
+}
