@@ -1,0 +1,86 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { Tokens } from '@naira/contract';
+import { DAY_MS, MINUTE_MS, later } from '@naira/rules';
+import { validate as isUuid } from 'uuid';
+import type { Context } from '../platform/context.ts';
+import type { Db } from '../platform/database/tables.ts';
+import { SIGN_INS_TOPIC } from '../platform/http/live-socket.ts';
+import type { SignedInCustomer } from '../platform/http/route.ts';
+import { newId } from '../platform/ids.ts';
+import type { Work } from '../platform/work.ts';
+import { signAccessToken, signedOut } from './access-tokens.ts';
+
+const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
+/** A sign-in that is not used for this long ends. */
+const IDLE_LIFETIME_MS = 90 * DAY_MS;
+
+export async function startSession(
+  work: Work,
+  userId: string,
+  accessLifetimeMs = ACCESS_LIFETIME_MS,
+): Promise<Tokens> {
+  const sessionId = newId(work.now);
+  const refreshToken = `${sessionId}.${randomBytes(32).toString('base64url')}`;
+  await work.db
+    .insertInto('sessions')
+    .values({
+      id: sessionId,
+      userId,
+      refreshHash: hashOf(refreshToken),
+      expiresAt: later(new Date(), IDLE_LIFETIME_MS),
+      lastUsedAt: work.now,
+      createdAt: work.now,
+    })
+    .execute();
+  const claims = { audience: 'customer', subject: userId, sessionId } as const;
+  return { refreshToken, accessToken: await signAccessToken(work.context, claims, accessLifetimeMs) };
+}
+
+/** A refresh token works until its successor is used, and always gives the same one, so a lost reply signs nobody out. */
+export async function refreshSession(context: Context, given: string): Promise<Tokens> {
+  const [sessionId = ''] = given.split('.');
+  if (!isUuid(sessionId)) throw signedOut();
+
+  const refreshToken = `${sessionId}.${hashOf(context.keys.digest(`refresh:${given}`))}`;
+  const givenHash = hashOf(given);
+  const { userId } = await context.db
+    .updateTable('sessions')
+    .set({
+      refreshHash: hashOf(refreshToken),
+      previousRefreshHash: givenHash,
+      expiresAt: later(new Date(), IDLE_LIFETIME_MS),
+      lastUsedAt: context.clock.now(),
+    })
+    .where('id', '=', sessionId)
+    .where('expiresAt', '>', new Date())
+    .where((where) => where.or({ refreshHash: givenHash, previousRefreshHash: givenHash }))
+    .returning('userId')
+    .executeTakeFirstOrThrow(signedOut);
+  const claims = { audience: 'customer', subject: userId, sessionId } as const;
+  return { refreshToken, accessToken: await signAccessToken(context, claims, ACCESS_LIFETIME_MS) };
+}
+
+export async function confirmSession(db: Db, { userId, sessionId }: SignedInCustomer): Promise<void> {
+  await db
+    .selectFrom('sessions')
+    .select('id')
+    .where((where) => where.and({ id: sessionId, userId }))
+    .executeTakeFirstOrThrow(signedOut);
+}
+
+/** Ends all of a customer's sign-ins, or `only` one, or all `except` one, and closes their sockets. */
+export async function endSessions(
+  work: Work,
+  userId: string,
+  { only, except }: { only?: string; except?: string } = {},
+): Promise<void> {
+  let ended = work.db.deleteFrom('sessions').where('userId', '=', userId);
+  if (only) ended = ended.where('id', '=', only);
+  if (except) ended = ended.where('id', '<>', except);
+  await ended.execute();
+  work.changed(userId, [SIGN_INS_TOPIC]);
+}
+
+function hashOf(token: string): string {
+  return hash('sha256', token, 'base64url');
+}

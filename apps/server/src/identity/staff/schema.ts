@@ -1,0 +1,35 @@
+import type { StaffRole } from '@naira/contract';
+
+declare module '../../platform/database/tables.ts' {
+  interface Tables {
+    staff: StaffRow;
+    staffSessions: { id: string; staffId: string; createdAt: Date };
+  }
+}
+
+export interface StaffRow {
+  id: string;
+  email: string;
+  name: string;
+  role: StaffRole;
+  disabledAt: Date | null;
+  createdAt: Date;
+}
+
+export const staffSchema = `
+create table staff (
+  id uuid primary key,
+  email text not null unique,
+  name text not null,
+  role text not null check (role in ('support', 'operations', 'admin')),
+  disabled_at timestamptz,
+  created_at timestamptz not null
+);
+
+create table staff_sessions (
+  id uuid primary key,
+  staff_id uuid not null references staff,
+  created_at timestamptz not null
+);
+create index on staff_sessions (staff_id);
+`;
