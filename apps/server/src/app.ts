@@ -1,0 +1,77 @@
+import type { FastifyInstance } from 'fastify';
+import type { Logger } from 'pino';
+import { finishSending } from './checkout/send.ts';
+import { FEATURES } from './features.ts';
+import { createGate } from './identity/gate.ts';
+import { loadClock } from './platform/clock.ts';
+import { loadConfig } from './platform/config-store.ts';
+import type { Context } from './platform/context.ts';
+import type { Database } from './platform/database/database.ts';
+import { migrate } from './platform/database/migrate.ts';
+import { createDueWorkRunner } from './platform/due-work.ts';
+import { createHttpServer } from './platform/http/http-server.ts';
+import { checkInstallation } from './platform/installation.ts';
+import { deriveKeys } from './platform/keys.ts';
+import { EVERYONE, startLive } from './platform/live.ts';
+import { FOLLOW_OTHER_NODES } from './platform/platform.ts';
+import type { Settings } from './platform/settings.ts';
+import type { Providers } from './providers/providers.ts';
+import { sandboxProviders } from './providers/sandbox/sandbox-providers.ts';
+
+export interface AppOptions {
+  settings: Settings;
+  log: Logger;
+  database: Database;
+  /** The built app and console. Without it only the API is served. */
+  publicDir?: string;
+  /** Replaces or wraps the providers that the settings choose. */
+  adaptProviders?: (providers: Providers) => Providers;
+  realNowMs?: () => number;
+}
+
+export interface App {
+  context: Context;
+  server: FastifyInstance;
+  /** Finishes the work in hand. The database stays open, for whoever opened it to close. */
+  stop(): Promise<void>;
+}
+
+/** Migrates and wires a node. It neither listens nor runs due work until told to. */
+export async function createApp(options: AppOptions): Promise<App> {
+  const context = await createContext(options);
+  const server = await createHttpServer(context, createGate(context), options.publicDir);
+  return {
+    context,
+    server,
+    async stop() {
+      await Promise.all([server.close(), context.dueWork.stop()]);
+      await finishSending(context);
+      await context.live.flush();
+    },
+  };
+}
+
+export async function createContext({ settings, log, database, ...options }: AppOptions): Promise<Context> {
+  const { db } = database;
+  const keys = deriveKeys(settings.walletSecrets);
+  await migrate(db, FEATURES);
+  await checkInstallation(db, settings.mode, keys);
+
+  const clock = await loadClock(db, options.realNowMs);
+  const providers = sandboxProviders(db, log);
+  const jobs = FEATURES.flatMap((feature) => feature.dueWork ?? []);
+  const context: Context = {
+    settings,
+    log,
+    db,
+    keys,
+    clock,
+    config: await loadConfig(db, clock.now()),
+    live: await startLive(database.broadcast, log),
+    providers: options.adaptProviders?.(providers) ?? providers,
+    dueWork: createDueWorkRunner(jobs, () => context, log),
+    features: FEATURES,
+  };
+  context.live.subscribe(EVERYONE, () => context.dueWork.wake(FOLLOW_OTHER_NODES));
+  return context;
+}

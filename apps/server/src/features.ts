@@ -1,0 +1,33 @@
+import { checkout } from './checkout/checkout.ts';
+import { alerts } from './features/alerts/alerts.ts';
+import { config } from './features/config/config.ts';
+import { home } from './features/home/home.ts';
+import { paymentEvents } from './features/payment-events/payment-events.ts';
+import { sandbox } from './features/sandbox/sandbox.ts';
+import { transactions } from './features/transactions/transactions.ts';
+import { transfers } from './features/transfers/transfers.ts';
+import { uploads } from './features/uploads/uploads.ts';
+import { identity } from './identity/identity.ts';
+import { staff } from './identity/staff/staff.ts';
+import { ledger } from './ledger/ledger.ts';
+import { operations } from './operations/operations.ts';
+import type { Feature } from './platform/context.ts';
+import { platform } from './platform/platform.ts';
+
+export const FEATURES: readonly Feature[] = [
+  platform,
+  ledger,
+  operations,
+  identity,
+  staff,
+  checkout,
+  config,
+  home,
+  paymentEvents,
+  sandbox,
+  transactions,
+  transfers,
+  uploads,
+  // Reactions run in this order, and alerts must see all that the others did.
+  alerts,
+];
