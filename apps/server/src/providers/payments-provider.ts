@@ -1,4 +1,4 @@
-import type { Bank, Kobo } from '@naira/rules';
+import type { Bank, Biller, Kobo } from '@naira/rules';
 
 export interface TransferOrder {
   kind: 'transfer';
@@ -78,6 +78,8 @@ export interface PaymentsProvider {
   listBanks(): Promise<readonly Bank[]>;
   resolveAccount(bankCode: string, accountNumber: string): Promise<string | undefined>;
   transfer(order: TransferOrder): Promise<Outcome>;
+  /** Only the billers that it serves, at its prices. Asked on every bill payment, so an adapter caches it. */
+  listBillers(): Promise<readonly Biller[]>;
   validateCustomer(query: {
     billerCode: string;
     productCode: string | null;
