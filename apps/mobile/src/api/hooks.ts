@@ -1,0 +1,114 @@
+import type { ResponseOf, RouteName } from '@naira/contract';
+import { type AnyRequest, type RequestOf, topicOf } from '@naira/contract/client';
+import { MINUTE_MS } from '@naira/rules';
+import {
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+  keepPreviousData,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { api, change } from './client';
+import { queryClient } from './query-client';
+
+type UntypedCall = <Response>(name: RouteName, request?: AnyRequest) => Promise<Response>;
+const read = api as UntypedCall;
+const write = change as UntypedCall;
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Keeps the last answer on screen while a changed request loads: for filters, never for names. */
+  keepPrevious?: boolean;
+  /** Whether the answer is kept for offline use. By default a GET's is. */
+  isSaved?: boolean;
+  refetchInterval?: number | false;
+}
+
+type ReadArguments<Name extends RouteName> =
+  Record<never, never> extends RequestOf<Name>
+    ? [request?: RequestOf<Name>, options?: ReadOptions]
+    : [request: RequestOf<Name>, options?: ReadOptions];
+
+function keyOf(name: RouteName, request: unknown = {}): unknown[] {
+  return [topicOf(name), name, request];
+}
+
+function settingsOf(name: RouteName, options: ReadOptions = {}): object {
+  const { keepPrevious, isSaved = name.startsWith('GET'), ...settings } = options;
+  return {
+    ...settings,
+    meta: { isSaved },
+    ...(!isSaved && { gcTime: MINUTE_MS }),
+    ...(keepPrevious && { placeholderData: keepPreviousData }),
+  };
+}
+
+/**
+ * Reads a route: cached at once, refreshed behind, and again whenever the server says its topic changed.
+ * An answer belongs to its request, so a late one never shows under a newer request.
+ */
+export function useApi<Name extends RouteName>(
+  name: Name,
+  ...[request, options]: ReadArguments<Name>
+): UseQueryResult<ResponseOf<Name>> {
+  return useQuery({
+    queryKey: keyOf(name, request),
+    queryFn: () => read<ResponseOf<Name>>(name, request as AnyRequest),
+    ...settingsOf(name, options),
+  });
+}
+
+interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+type PagedRouteName = {
+  [Name in RouteName]: ResponseOf<Name> extends Page<unknown> ? Name : never;
+}[RouteName];
+type ItemOf<Name extends RouteName> = ResponseOf<Name> extends { items: (infer Item)[] } ? Item : never;
+
+export interface Pages<Item> {
+  items: Item[];
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+}
+
+/** Reads a paged route, for `InfiniteList`. */
+export function useApiPages<Name extends PagedRouteName>(
+  name: Name,
+  ...[request, options]: ReadArguments<Name>
+): Pages<ItemOf<Name>> {
+  const first = (request ?? {}) as AnyRequest;
+  const query = useInfiniteQuery({
+    queryKey: [...keyOf(name, request), 'pages'],
+    queryFn: ({ pageParam: cursor }) =>
+      read<Page<ItemOf<Name>>>(name, { ...first, query: { ...first.query, cursor } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    ...settingsOf(name, options),
+  });
+  const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
+  return { items, query };
+}
+
+/** `change`, for a screen that draws the call's progress or result itself. */
+export function useApiMutation<Name extends RouteName>(
+  name: Name,
+): UseMutationResult<ResponseOf<Name>, Error, RequestOf<Name>> {
+  return useMutation({ mutationFn: (request) => write<ResponseOf<Name>>(name, request as AnyRequest) });
+}
+
+/** Stores an answer that is already known, so that the screen which reads it opens without waiting. */
+export function primeApi<Name extends RouteName>(
+  name: Name,
+  request: RequestOf<Name>,
+  response: ResponseOf<Name>,
+): void {
+  const queryKey = keyOf(name, request);
+  queryClient.setQueryDefaults(queryKey, settingsOf(name));
+  queryClient.setQueryData(queryKey, response);
+}

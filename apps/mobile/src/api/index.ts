@@ -1,0 +1,5 @@
+export { api, change, logOut, messageOf, uploadPhoto } from './client';
+export { type AppConfig, useConfig, useIsSandbox } from './config';
+export { type Pages, primeApi, useApi, useApiMutation, useApiPages } from './hooks';
+export { refreshEverything, refreshTopics } from './query-client';
+export { forgetSignIn, signIn } from './sign-in';

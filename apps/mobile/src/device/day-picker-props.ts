@@ -1,0 +1,15 @@
+import type { Day } from '@naira/rules';
+import type { ReactNode } from 'react';
+
+export interface DayPickerProps {
+  label: string;
+  value: Day | '';
+  /** Where the calendar opens while nothing is chosen. */
+  opensAt: Day;
+  min?: Day;
+  max?: Day;
+  onChange: (day: Day) => void;
+  look: { color: string; accentColor: string; fontFamily: string; fontSize: number };
+  /** Draws the chosen day, on platforms whose picker opens apart from the field. */
+  renderButton: (open: () => void) => ReactNode;
+}

@@ -1,0 +1,53 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, Text, useColors } from '../ui';
+import { Features, screensOf, useBadgeCount } from './contributions';
+
+const Tab = createBottomTabNavigator();
+const BAR_HEIGHT = 62;
+
+export function Tabs(): ReactNode {
+  const colors = useColors();
+  const { bottom } = useSafeAreaInsets();
+  const countOf = useBadgeCount();
+  const tabs = screensOf(useContext(Features), 'main')
+    .flatMap(({ tab, ...screen }) => (tab ? [{ ...screen, ...tab }] : []))
+    .sort((one, other) => one.order - other.order);
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 3 },
+        tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onAction },
+      }}
+    >
+      {tabs.map(({ name, component, label, icon, badge }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{
+            title: label,
+            tabBarBadge: countOf(badge) || undefined,
+            tabBarIcon: ({ focused }) => (
+              <Icon icon={icon} size={22} color={focused ? 'action' : 'secondary'} />
+            ),
+            tabBarLabel: ({ focused }) => (
+              <Text
+                variant={focused ? 'label' : 'caption'}
+                color={focused ? 'action' : 'secondary'}
+                maxFontSizeMultiplier={1.1}
+                numberOfLines={1}
+                style={{ fontSize: 12 }}
+              >
+                {label}
+              </Text>
+            ),
+          }}
+        />
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,7 @@
+export { serverNow, useCountdown, useNow, useToday } from './clock';
+export { useIsOnline } from './connection';
+export { unlock, useIsLocked } from './lock';
+export { rememberPin } from './offline-pin';
+export { finishOnboarding, keepUser, useUser } from './session';
+export { storedState } from './stored-state';
+export { toggleBalance, useIsBalanceHidden, useWallet } from './wallet';

@@ -1,0 +1,71 @@
+import type { TransactionStatus, TransactionSummary, TransactionType } from '@naira/contract';
+import { addDays, inLagos, lagosDay } from '@naira/rules';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Gift from 'lucide-react-native/icons/gift';
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import PiggyBank from 'lucide-react-native/icons/piggy-bank';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import Scale from 'lucide-react-native/icons/scale';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Store from 'lucide-react-native/icons/store';
+import Trophy from 'lucide-react-native/icons/trophy';
+import Tv from 'lucide-react-native/icons/tv';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import Wifi from 'lucide-react-native/icons/wifi';
+import X from 'lucide-react-native/icons/x';
+import Zap from 'lucide-react-native/icons/zap';
+import type { IconType } from './icon';
+import type { Tone } from './theme';
+
+interface Look {
+  label: string;
+  icon: IconType;
+}
+
+export const TYPE_LOOKS: Record<TransactionType, Look> = {
+  credit: { label: 'Credit', icon: ArrowDownLeft },
+  transfer: { label: 'Transfer', icon: ArrowUpRight },
+  bill: { label: 'Bill', icon: ReceiptText },
+  vault_in: { label: 'Saved to vault', icon: PiggyBank },
+  vault_out: { label: 'From vault', icon: PiggyBank },
+  loan_disbursal: { label: 'Loan paid out', icon: HandCoins },
+  loan_repay: { label: 'Loan repayment', icon: HandCoins },
+  commission: { label: 'Commission', icon: Gift },
+  pos_settlement: { label: 'POS settlement', icon: Store },
+  cac_fee: { label: 'CAC filing fee', icon: Briefcase },
+  refund: { label: 'Refund', icon: Undo2 },
+  adjustment: { label: 'Adjustment', icon: Scale },
+};
+
+const BILL_LOOKS: Record<string, Look> = {
+  airtime: { label: 'Airtime', icon: Smartphone },
+  data: { label: 'Data', icon: Wifi },
+  electricity: { label: 'Electricity', icon: Zap },
+  cable: { label: 'Cable TV', icon: Tv },
+  betting: { label: 'Betting', icon: Trophy },
+  exam: { label: 'Exam PINs', icon: GraduationCap },
+};
+
+export const STATUS_LOOKS: Record<TransactionStatus, Look & { tone: Tone }> = {
+  successful: { label: 'Successful', tone: 'success', icon: Check },
+  pending: { label: 'Pending', tone: 'pending', icon: Clock },
+  failed: { label: 'Failed', tone: 'danger', icon: X },
+  reversed: { label: 'Reversed', tone: 'neutral', icon: Undo2 },
+};
+
+export function lookOf({ type, category }: Pick<TransactionSummary, 'type' | 'category'>): Look {
+  return (type === 'bill' ? BILL_LOOKS[category ?? ''] : undefined) ?? TYPE_LOOKS[type];
+}
+
+/** `18:42` today, then `Yesterday`, `4 Jan`, and `4 Jan 2026` in another year. */
+export function formatWhen(moment: string, today: string): string {
+  const day = lagosDay(moment);
+  if (day === addDays(today, -1)) return 'Yesterday';
+  const isThisYear = day.slice(0, 4) === today.slice(0, 4);
+  return inLagos(moment).toFormat(day === today ? 'HH:mm' : isThisYear ? 'd LLL' : 'd LLL yyyy');
+}
