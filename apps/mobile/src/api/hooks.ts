@@ -110,5 +110,5 @@ export function primeApi<Name extends RouteName>(
 ): void {
   const queryKey = keyOf(name, request);
   queryClient.setQueryDefaults(queryKey, settingsOf(name));
-  queryClient.setQueryData(queryKey, response);
+  queryClient.setQueryData<unknown>(queryKey, response);
 }

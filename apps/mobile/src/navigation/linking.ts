@@ -1,5 +1,6 @@
 import {
   type LinkingOptions,
+  type NavigatorScreenParams,
   type ParamListBase,
   findFocusedRoute,
   getPathFromState,
@@ -8,8 +9,10 @@ import type { NamedScreen } from './contributions';
 
 export const TABS = 'Tabs';
 
+type RootParams = Record<typeof TABS, NavigatorScreenParams<ParamListBase>>;
+
 /** Links open the screens that declare a `path`, always with the tabs beneath them. */
-export function linkingFor(screens: readonly NamedScreen[]): LinkingOptions<ParamListBase> {
+export function linkingFor(screens: readonly NamedScreen[]): LinkingOptions<RootParams> {
   const linked = screens.filter((screen) => screen.path !== undefined);
   const pathsOf = (areTabs: boolean): Record<string, string> =>
     Object.fromEntries(
