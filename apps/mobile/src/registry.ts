@@ -1,3 +1,8 @@
+import { checkout } from './checkout';
+import { home } from './features/home';
+import { lock } from './features/lock';
+import { send } from './features/send';
 import type { Feature } from './navigation';
 
-export const FEATURES: readonly Feature[] = [];
+/** Every feature of the app. Where several draw in one slot, they appear in this order. */
+export const FEATURES: readonly Feature[] = [checkout, home, lock, send];

@@ -38,6 +38,8 @@ export interface Form<Typed extends FieldValues, Values> {
   error: string | undefined;
   field: <Name extends Path<Typed>>(name: Name) => FieldProps<PathValue<Typed, Name>>;
   set: <Name extends Path<Typed>>(name: Name, value: PathValue<Typed, Name>) => void;
+  /** Sets several fields at once. */
+  fill: (values: Partial<Typed>) => void;
   setError: (name: Path<Typed>, message: string) => void;
   /** Checks some fields, as one step of a longer form does. */
   check: (...names: Path<Typed>[]) => Promise<boolean>;
@@ -46,12 +48,18 @@ export interface Form<Typed extends FieldValues, Values> {
   submit: (onValid: (values: Values) => unknown) => () => Promise<void>;
 }
 
-/** `useForm({ amount: '' }, { amount: rule.amount() })`. Rules are read afresh at each check, so they can use live data. */
+/**
+ * `useForm({ amount: '' }, { amount: rule.amount() })`. Rules are read afresh at each check, so they can use
+ * live data. Where one field's rule depends on another, give a function of what is typed.
+ */
 export function useForm<Typed extends FieldValues, Shape extends Record<keyof Typed, Joi.Schema>>(
   initial: Typed,
-  shape: Shape,
+  shape: Shape | ((typed: Typed) => Shape),
 ): Form<Typed, Given<Shape>> {
-  const resolver = joiResolver(Joi.object(shape as Joi.SchemaMap)) as Resolver<Typed, unknown, Given<Shape>>;
+  const resolver: Resolver<Typed, unknown, Given<Shape>> = (typed, context, options) => {
+    const schema = Joi.object((typeof shape === 'function' ? shape(typed) : shape) as Joi.SchemaMap);
+    return (joiResolver(schema) as Resolver<Typed, unknown, Given<Shape>>)(typed, context, options);
+  };
   const form = useHookForm<Typed, unknown, Given<Shape>>({
     defaultValues: initial as DefaultValues<Typed>,
     resolver,
@@ -85,6 +93,7 @@ export function useForm<Typed extends FieldValues, Shape extends Record<keyof Ty
     isDirty,
     error,
     set,
+    fill: (next) => Object.entries(next).forEach(([name, value]) => set(name as Path<Typed>, value as never)),
     setError,
     check: (...names) => form.trigger(names),
     reset: (next) => form.reset(next),

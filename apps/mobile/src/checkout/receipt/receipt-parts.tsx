@@ -1,0 +1,94 @@
+import type { Transaction } from '@naira/contract';
+import { type Charge, ZERO_KOBO, formatAccountNumber, formatMoment, formatPhone } from '@naira/rules';
+import type { ReactNode } from 'react';
+import { SERVER_URL } from '../../device/server-address';
+import {
+  Card,
+  DetailRows,
+  Divider,
+  IconTile,
+  Money,
+  QrCode,
+  Row,
+  STATUS_LOOKS,
+  Stack,
+  Text,
+  lookOf,
+} from '../../ui';
+import { chargeRows } from '../summary-view';
+
+const NO_FEE: Charge[] = [{ kind: 'fee', amountKobo: ZERO_KOBO }];
+const CUSTOMER_ID_LABELS: Record<string, string> = {
+  airtime: 'Phone',
+  data: 'Phone',
+  electricity: 'Meter',
+  cable: 'Smartcard',
+};
+
+export function ReceiptHead({ transaction }: { transaction: Transaction }): ReactNode {
+  const { label, tone, icon } = STATUS_LOOKS[transaction.status];
+  return (
+    <Stack gap="xs" align="center" testID="receipt-head">
+      <IconTile icon={icon} tone={tone} size={56} isRound isSolid={tone === 'success'} />
+      <Money variant="display" amountKobo={transaction.amountKobo} />
+      <Text variant="caption" align="center" aria-live="polite">
+        {transaction.counterparty.name} ·{' '}
+        <Text variant="label" color={tone === 'success' ? 'action' : tone === 'neutral' ? 'text' : tone}>
+          {label}
+        </Text>
+      </Text>
+    </Stack>
+  );
+}
+
+interface ReceiptDetailsProps {
+  transaction: Transaction;
+  canCopy?: boolean;
+  /** The customer's own name, for someone else who is shown the receipt. */
+  ownerName?: string;
+}
+
+export function ReceiptDetails({ transaction, canCopy, ownerName }: ReceiptDetailsProps): ReactNode {
+  const { counterparty, direction, charges, category, customerId, narration, verificationCode } = transaction;
+  const isOut = direction === 'out';
+  return (
+    <Card>
+      <DetailRows
+        rows={[
+          { label: 'Type', value: lookOf(transaction).label },
+          ownerName && { label: isOut ? 'From' : 'To', value: ownerName },
+          { label: isOut ? 'To' : 'From', value: counterparty.name },
+          counterparty.bankName && { label: 'Bank', value: counterparty.bankName },
+          counterparty.accountNumber && {
+            label: 'Account',
+            value: formatPhone(formatAccountNumber(counterparty.accountNumber)),
+          },
+          counterparty.productName && { label: 'Product', value: counterparty.productName },
+          counterparty.customerName && { label: 'Customer', value: counterparty.customerName },
+          customerId && {
+            label: CUSTOMER_ID_LABELS[category ?? ''] ?? 'Customer ID',
+            value: formatPhone(customerId),
+          },
+          narration && { label: 'Narration', value: narration },
+          ...chargeRows(isOut && charges.length === 0 ? NO_FEE : charges),
+          { label: 'Date', value: formatMoment(transaction.createdAt) },
+          { label: 'Reference', value: transaction.reference, canCopy },
+        ]}
+      />
+      <Divider />
+      <Row>
+        <QrCode
+          text={`${SERVER_URL}/r/${verificationCode}`}
+          label="QR code that checks this receipt"
+          size={88}
+        />
+        <Stack gap="xs" grow>
+          <Text variant="strong" selectable>
+            {verificationCode}
+          </Text>
+          <Text variant="caption">Anyone can scan this to check that the payment is real.</Text>
+        </Stack>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import type { User } from '@naira/contract';
+import { formatNairaShort } from '@naira/rules';
+import type { ReactNode } from 'react';
+import { useConfig } from '../../api';
+import { Notice } from '../../ui';
+
+/** Whatever limits the account just now. */
+export function AccountNotice({ user }: { user: User }): ReactNode {
+  const { maintenance, transfers } = useConfig();
+  const cap = formatNairaShort(transfers.unverifiedPerTransferKobo);
+  return (
+    <>
+      {maintenance.on && <Notice tone="pending" title="Payments are paused" message={maintenance.message} />}
+      {user.frozenBy && (
+        <Notice tone="danger" title="Your account is frozen" message="No money can leave it." />
+      )}
+      {user.kycStatus === 'pending' && (
+        <Notice
+          tone="pending"
+          title="We are checking your identity"
+          message={`Until then you can send up to ${cap} at a time.`}
+        />
+      )}
+      {user.kycStatus === 'rejected' && (
+        <Notice
+          tone="danger"
+          title="We couldn't verify your identity"
+          message={user.kycNote ?? 'Check your details and send them again.'}
+        />
+      )}
+    </>
+  );
+}
