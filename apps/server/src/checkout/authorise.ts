@@ -89,16 +89,16 @@ function record(
   draft: PaymentDraft,
 ): TransactionRow {
   const { flow } = draft;
-  const details = { ...draft.transaction, id: newId(books.now), userId, reference, fingerprint };
+  const details = { id: newId(books.now), userId, reference, fingerprint, ...draft.transaction };
   if (flow !== 'provider') {
     return 'to' in flow ? debitWallet(books, flow.to, details) : creditWallet(books, flow.from, details);
   }
   const orderKind = details.type === 'bill' ? 'bill' : 'transfer';
   return debitWallet(books, 'pending', {
-    ...details,
     status: 'pending',
     providerReference: books.context.providers.payments.newReference(orderKind, details.id, books.now),
     // Written with the debit, so that a crash before the provider is called leaves nothing stuck.
     nextCheckAt: nextCheckAfter(books.now, books.now),
+    ...details,
   });
 }

@@ -18,7 +18,8 @@ export async function pay<Details>(
   details: Details,
 ): Promise<TransactionRow> {
   const { transaction, isRepeat } = await authorise(context, {
-    ...payment,
+    userId: payment.userId,
+    authority: payment.authority,
     reference: payment.reference.toLowerCase(),
     fingerprint: fingerprintOf([kind.name, ...kind.fingerprint(details)]),
     plan: await planOrRefusal(context, kind, payment.userId, details),

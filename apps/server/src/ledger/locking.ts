@@ -22,8 +22,8 @@ export const TRY_AGAIN = Symbol('try again');
 
 const LONGEST_WAIT_MS = 10_000;
 const LONGEST_PAUSE_MS = 100;
-const BATCH_SIZE = 48;
-const BATCH_LANES = 2;
+const BATCH_SIZE = 64;
+
 const MOST_WAITING = 2000;
 
 /**
@@ -79,7 +79,7 @@ export function batchedOnBooks<Item, Result>(
   const batcherOf = oncePerContext((context) =>
     createBatcher({
       maxSize: BATCH_SIZE,
-      lanes: BATCH_LANES,
+
       run: (items: Item[]) =>
         withFreeWallets(context, items.flatMap(walletsOf), async (books) => {
           const isReady = (item: Item): boolean => walletsOf(item).every((userId) => books.holds(userId));

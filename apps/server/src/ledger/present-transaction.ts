@@ -36,7 +36,6 @@ export function shownReference(row: Pick<TransactionRow, 'id' | 'reference' | 'p
 
 function present(row: TransactionRow, delivery: Delivery): Transaction {
   return {
-    ...summariseTransaction(row),
     userId: row.userId,
     feeKobo: totalCharges(row.charges),
     charges: row.charges,
@@ -55,5 +54,6 @@ function present(row: TransactionRow, delivery: Delivery): Transaction {
     subjectId: row.subjectId,
     timeline: row.timeline,
     nextCheckAt: row.nextCheckAt?.toISOString() ?? null,
+    ...summariseTransaction(row),
   };
 }

@@ -11,7 +11,7 @@ import { type StaffQueue, queueChanged } from './queues.ts';
 import type { OutboxRow } from './schema.ts';
 
 const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
-const CLAIM = { table: 'outbox', column: 'nextAttemptAt', most: 400, leaseMs: 5 * MINUTE_MS } as const;
+const CLAIM = { table: 'outbox', column: 'nextAttemptAt', most: 1000, leaseMs: 5 * MINUTE_MS } as const;
 const SENDS_AT_ONCE = 40;
 const PROGRESS = { key: 'id', columns: ['unsent', 'attempts', 'nextAttemptAt', 'failure'] } as const;
 
@@ -22,6 +22,7 @@ export const failedMessagesQueue: StaffQueue = {
 
 export const sendMessages: Job<Context> = {
   name: SEND_MESSAGES,
+  gatherMs: 50,
   dueSince: (context) => earliestDue(context, CLAIM),
   async run(context) {
     const notices = await claimDue(context, CLAIM);

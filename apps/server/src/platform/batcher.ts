@@ -1,7 +1,8 @@
+import { setImmediate as endOfTurn } from 'node:timers/promises';
+
 export interface BatcherOptions<Item, Result> {
   maxSize: number;
-  /** How many batches may run at once. */
-  lanes: number;
+
   /** Answers one result for each item, in order. It must change nothing if it throws. */
   run(items: Item[]): Promise<Result[]>;
 }
@@ -17,10 +18,10 @@ interface Ticket<Item, Result> {
   reject(error: unknown): void;
 }
 
-/** Needs no timer: a lone item goes at once, and those that arrive while the lanes are busy go together. */
+/** Needs no timer: a lone item goes at once, and those that arrive while a batch runs go together. */
 export function createBatcher<Item, Result>(options: BatcherOptions<Item, Result>): Batcher<Item, Result> {
   const queue: Ticket<Item, Result>[] = [];
-  let busyLanes = 0;
+  let isRunning = false;
 
   async function runBatch(batch: Ticket<Item, Result>[]): Promise<void> {
     try {
@@ -33,17 +34,21 @@ export function createBatcher<Item, Result>(options: BatcherOptions<Item, Result
     }
   }
 
-  async function runLane(): Promise<void> {
-    busyLanes += 1;
-    while (queue.length > 0) await runBatch(queue.splice(0, options.maxSize));
-    busyLanes -= 1;
+  async function runQueue(): Promise<void> {
+    isRunning = true;
+    while (queue.length > 0) {
+      // Items come in bursts. Without this, the first of each would go alone and hold up the rest.
+      await endOfTurn();
+      await runBatch(queue.splice(0, options.maxSize));
+    }
+    isRunning = false;
   }
 
   return {
     submit: (item) =>
       new Promise((resolve, reject) => {
         queue.push({ item, resolve, reject });
-        if (busyLanes < options.lanes) void runLane();
+        if (!isRunning) void runQueue();
       }),
     waiting: () => queue.length,
   };

@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Logger } from 'pino';
 
 /** Work that waits on rows until its time comes. It must be safe to repeat, and to run on two nodes at once. */
@@ -9,6 +10,8 @@ export interface Job<Context> {
   dueSince?(context: Context): Promise<Date | undefined>;
   /** The pause when nothing is due. One second unless set. */
   idleMs?: number;
+  /** A wait before each background run, for a job that is woken often and is cheaper in bulk. */
+  gatherMs?: number;
 }
 
 export interface DueWorkRunner {
@@ -51,7 +54,8 @@ export function createDueWorkRunner<Context>(
     if (state !== 'running' || worker.isWoken) return;
     worker.isWoken = true;
     clearTimeout(worker.timer);
-    void runOnce(worker)
+    void sleep(worker.job.gatherMs ?? 0)
+      .then(() => runOnce(worker))
       .catch((err: unknown) => {
         log.error({ err, job: worker.job.name }, 'Due work failed and will be tried again');
         return 0;

@@ -1,5 +1,5 @@
-import { randomInt } from 'node:crypto';
-import { NIL, v7 } from 'uuid';
+import { randomInt, randomUUID } from 'node:crypto';
+import { NIL, parse, v7 } from 'uuid';
 
 /** Crockford's base 32, which leaves out the letters that are misread: I, L, O and U. */
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
@@ -9,7 +9,8 @@ let sequence = 0;
 /** A UUID that sorts by `now` and then by order of making, so "newest first" is "by id, descending". */
 export function newId(now: Date): string {
   sequence = (sequence + 1) % SEQUENCE_SIZE;
-  return v7({ msecs: now.getTime(), seq: sequence });
+  // Node buffers the entropy behind randomUUID, which makes it far cheaper than the library's own source.
+  return v7({ msecs: now.getTime(), seq: sequence, random: parse(randomUUID()) });
 }
 
 /** Sorts before every id made at or after `moment`, which turns a range of dates into a range of ids. */

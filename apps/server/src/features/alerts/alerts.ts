@@ -10,10 +10,10 @@ export const alerts: Feature = {
     for (const transaction of books.concluded) {
       const { id, userId } = transaction;
       notify(books, {
-        ...describe(transaction, books.wallet(userId).balanceKobo),
         userId,
         link: `/transactions/${id}`,
         channels: ['sms', 'email'],
+        ...describe(transaction, books.wallet(userId).balanceKobo),
       });
     }
   },

@@ -18,7 +18,7 @@ const LONGEST_TEXT = 100;
 const paymentFinder = oncePerContext(({ db }) =>
   createBatcher({
     maxSize: 100,
-    lanes: 1,
+
     async run(references: string[]) {
       const rows = await db
         .selectFrom('transactions')

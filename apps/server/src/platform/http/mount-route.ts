@@ -14,6 +14,8 @@ declare module 'fastify' {
   }
 }
 
+const NO_BODY = Buffer.alloc(0);
+
 export function mountRoute(server: FastifyInstance, context: Context, gate: Gate, route: Route): void {
   const spec: RouteSpec = ROUTES[route.name];
   const [method = '', url = ''] = route.name.split(' ');
@@ -30,14 +32,14 @@ export function mountRoute(server: FastifyInstance, context: Context, gate: Gate
     },
     async handler(request, reply) {
       const result = await route.handle(context, {
-        ...request.caller,
         params: lowerCaseIds(request.params as Record<string, string>),
         query: request.query,
         body: request.body,
         headers: request.headers,
         address: request.ip,
-        rawBody: request.rawBody ?? Buffer.alloc(0),
+        rawBody: request.rawBody ?? NO_BODY,
         file: spec.upload && (await readUpload(request, spec.upload.maxBytes)),
+        ...request.caller,
       } as never);
       return answersWithFile(spec) ? sendFile(reply, result as FileReply) : result;
     },
