@@ -1,5 +1,6 @@
 import { checkout } from './checkout/checkout.ts';
 import { alerts } from './features/alerts/alerts.ts';
+import { bills } from './features/bills/bills.ts';
 import { config } from './features/config/config.ts';
 import { home } from './features/home/home.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
@@ -21,6 +22,7 @@ export const FEATURES: readonly Feature[] = [
   identity,
   staff,
   checkout,
+  bills,
   config,
   home,
   paymentEvents,

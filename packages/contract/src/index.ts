@@ -4,6 +4,7 @@ export * from './refusal.ts';
 export * from './route-spec.ts';
 export * from './route-table.ts';
 export * from './route-types.ts';
+export * from './routes/bills.ts';
 export * from './routes/config.ts';
 export * from './routes/home.ts';
 export * from './routes/ledger.ts';

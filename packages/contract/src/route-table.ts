@@ -1,3 +1,4 @@
+import { billRoutes } from './routes/bills.ts';
 import { configRoutes } from './routes/config.ts';
 import { homeRoutes } from './routes/home.ts';
 import { ledgerRoutes } from './routes/ledger.ts';
@@ -9,6 +10,7 @@ import { uploadRoutes } from './routes/uploads.ts';
 import { webhookRoutes } from './routes/webhooks.ts';
 
 export const ROUTES = {
+  ...billRoutes,
   ...configRoutes,
   ...homeRoutes,
   ...ledgerRoutes,

@@ -1,5 +1,7 @@
 export * from './account-number.ts';
 export * from './banks.ts';
+export * from './bills/betting-limit.ts';
+export * from './bills/bill-inputs.ts';
 export * from './bills/bundled-billers.ts';
 export * from './bills/bundled-data-plans.ts';
 export * from './bills/catalogue.ts';

@@ -6,7 +6,7 @@ import type { Entry, TransactionRow, WalletRow } from './schema.ts';
 
 export type LockedWallet = Pick<
   WalletRow,
-  'userId' | 'balanceKobo' | 'sentKobo' | 'sentOn' | 'ownDailyLimitKobo'
+  'userId' | 'balanceKobo' | 'sentKobo' | 'sentOn' | 'ownDailyLimitKobo' | 'bettingLimit'
 >;
 
 export interface Posting {

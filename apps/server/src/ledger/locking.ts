@@ -38,7 +38,7 @@ export function withFreeWallets<Result>(
   return transact(context, async (work) => {
     const wallets = await work.db
       .selectFrom('wallets')
-      .select(['userId', 'balanceKobo', 'sentKobo', 'sentOn', 'ownDailyLimitKobo'])
+      .select(['userId', 'balanceKobo', 'sentKobo', 'sentOn', 'ownDailyLimitKobo', 'bettingLimit'])
       .where('userId', '=', anyOf(userIds))
       // The stronger FOR UPDATE would also block rows that merely refer to the wallet.
       .forNoKeyUpdate()

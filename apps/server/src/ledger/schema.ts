@@ -1,5 +1,5 @@
 import type { Counterparty, TimelineStep, TransactionStatus, TransactionType } from '@naira/contract';
-import type { Charge, ChargeKind, Day, Kobo } from '@naira/rules';
+import type { BettingLimit, Charge, ChargeKind, Day, Kobo } from '@naira/rules';
 import type { Generated } from 'kysely';
 import type { Deliverable } from '../providers/payments-provider.ts';
 import type { Account } from './accounts.ts';
@@ -24,6 +24,7 @@ export interface WalletRow {
   sentKobo: Kobo;
   sentOn: Day | null;
   ownDailyLimitKobo: Kobo | null;
+  bettingLimit: BettingLimit | null;
 }
 
 export interface TransactionRow {
@@ -79,6 +80,7 @@ create table wallets (
   account_name text,
   sent_kobo bigint not null default 0 check (sent_kobo >= 0),
   sent_on date,
+  betting_limit jsonb,
   own_daily_limit_kobo bigint check (own_daily_limit_kobo >= 0)
 ) with (fillfactor = 70);
 

@@ -90,6 +90,8 @@ export const transactionRoutes = {
       from: Type.Optional(LagosDay),
       to: Type.Optional(LagosDay),
       reference: Type.Optional(Text(200)),
+      /** Words of a name or narration, a reference, a number or an amount. Follow `nextCursor` even from an empty page. */
+      search: Type.Optional(Text(200)),
       ...pageFields,
     }),
     response: Page(Transaction),

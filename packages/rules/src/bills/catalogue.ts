@@ -79,3 +79,8 @@ export function isBillerOn(biller: Biller, config: Config): boolean {
 export function billerOffMessage(biller: Biller): string {
   return `${biller.name} is unavailable for now. Try again later.`;
 }
+
+/** A network sells both airtime and data, so its name alone would not say which was bought. */
+export function billTitle({ name, category, network }: Biller): string {
+  return network ? `${name} ${BILL_CATEGORY_NAMES[category]}` : name;
+}

@@ -1,6 +1,6 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
-const DEFAULT_PAGE = 30;
+export const DEFAULT_PAGE = 30;
 
 export interface Page<Item> {
   items: Item[];

@@ -1,0 +1,35 @@
+import { MINUTE_MS } from '@naira/rules';
+import { paymentRoute } from '../../checkout/pay.ts';
+import { spendAttempt } from '../../platform/attempts.ts';
+import type { Feature } from '../../platform/context.ts';
+import { route } from '../../platform/http/route.ts';
+import { readBettingLimit, setBettingLimit, storeBettingLimit } from './betting-limit.ts';
+import { billPayment } from './bill-payment.ts';
+import { findBillPayee, findOnSale, listBillers } from './find-bill.ts';
+
+/** Stops the billers' customers being read out number by number. */
+const LOOK_UPS = { what: 'biller look-ups', most: 120, windowMs: 10 * MINUTE_MS };
+
+export const bills: Feature = {
+  payments: [billPayment],
+  routes: [
+    route('GET /v1/billers', async (context) => ({ items: [...(await listBillers(context))] })),
+    route('POST /v1/bills/resolve', async (context, { userId, body }) => {
+      await spendAttempt(context, LOOK_UPS, userId);
+      const { name, minKobo } = await findBillPayee(
+        context,
+        await findOnSale(context, body),
+        body.customerId,
+      );
+      return { customerName: name ?? null, minKobo: minKobo ?? null };
+    }),
+    paymentRoute('POST /v1/bills', billPayment),
+    route('GET /v1/betting-limit', (context, { userId }) => readBettingLimit(context, userId)),
+    route('PUT /v1/betting-limit', async (context, { userId, body }) => {
+      await setBettingLimit(context, userId, body.limitKobo);
+      return readBettingLimit(context, userId);
+    }),
+  ],
+  erase: (books, userId) => storeBettingLimit(books, userId, null),
+  exportData: async (context, userId) => ({ bettingLimit: await readBettingLimit(context, userId) }),
+};
