@@ -4,10 +4,12 @@ import { bills } from './features/bills/bills.ts';
 import { config } from './features/config/config.ts';
 import { home } from './features/home/home.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
+import { rewards } from './features/rewards/rewards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
 import { transactions } from './features/transactions/transactions.ts';
 import { transfers } from './features/transfers/transfers.ts';
 import { uploads } from './features/uploads/uploads.ts';
+import { vault } from './features/vault/vault.ts';
 import { identity } from './identity/identity.ts';
 import { staff } from './identity/staff/staff.ts';
 import { ledger } from './ledger/ledger.ts';
@@ -26,10 +28,12 @@ export const FEATURES: readonly Feature[] = [
   config,
   home,
   paymentEvents,
+  rewards,
   sandbox,
   transactions,
   transfers,
   uploads,
+  vault,
   // Reactions run in this order, and alerts must see all that the others did.
   alerts,
 ];

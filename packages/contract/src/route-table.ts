@@ -2,11 +2,13 @@ import { billRoutes } from './routes/bills.ts';
 import { configRoutes } from './routes/config.ts';
 import { homeRoutes } from './routes/home.ts';
 import { ledgerRoutes } from './routes/ledger.ts';
+import { rewardRoutes } from './routes/rewards.ts';
 import { sandboxRoutes } from './routes/sandbox.ts';
 import { sessionRoutes } from './routes/sessions.ts';
 import { transactionRoutes } from './routes/transactions.ts';
 import { transferRoutes } from './routes/transfers.ts';
 import { uploadRoutes } from './routes/uploads.ts';
+import { vaultRoutes } from './routes/vault.ts';
 import { webhookRoutes } from './routes/webhooks.ts';
 
 export const ROUTES = {
@@ -14,10 +16,12 @@ export const ROUTES = {
   ...configRoutes,
   ...homeRoutes,
   ...ledgerRoutes,
+  ...rewardRoutes,
   ...sandboxRoutes,
   ...sessionRoutes,
   ...transactionRoutes,
   ...transferRoutes,
   ...uploadRoutes,
+  ...vaultRoutes,
   ...webhookRoutes,
 };
