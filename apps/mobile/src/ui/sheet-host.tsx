@@ -18,7 +18,7 @@ export function Coverable({ isCovered, children }: { isCovered: boolean; childre
     <View
       aria-hidden={isCovered}
       collapsable={false}
-      style={{ flex: 1, pointerEvents: isCovered ? 'none' : 'box-none' }}
+      style={{ flex: 1, pointerEvents: isCovered ? 'none' : 'auto' }}
       {...(Platform.OS === 'web' && { inert: isCovered })}
     >
       {children}
