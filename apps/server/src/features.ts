@@ -1,5 +1,6 @@
 import { checkout } from './checkout/checkout.ts';
 import { alerts } from './features/alerts/alerts.ts';
+import { backOffice } from './features/back-office/back-office.ts';
 import { bills } from './features/bills/bills.ts';
 import { config } from './features/config/config.ts';
 import { home } from './features/home/home.ts';
@@ -24,6 +25,7 @@ export const FEATURES: readonly Feature[] = [
   identity,
   staff,
   checkout,
+  backOffice,
   bills,
   config,
   home,

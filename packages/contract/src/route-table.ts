@@ -1,3 +1,4 @@
+import { backOfficeRoutes } from './routes/back-office.ts';
 import { billRoutes } from './routes/bills.ts';
 import { configRoutes } from './routes/config.ts';
 import { homeRoutes } from './routes/home.ts';
@@ -5,6 +6,7 @@ import { ledgerRoutes } from './routes/ledger.ts';
 import { rewardRoutes } from './routes/rewards.ts';
 import { sandboxRoutes } from './routes/sandbox.ts';
 import { sessionRoutes } from './routes/sessions.ts';
+import { staffRoutes } from './routes/staff.ts';
 import { transactionRoutes } from './routes/transactions.ts';
 import { transferRoutes } from './routes/transfers.ts';
 import { uploadRoutes } from './routes/uploads.ts';
@@ -12,6 +14,7 @@ import { vaultRoutes } from './routes/vault.ts';
 import { webhookRoutes } from './routes/webhooks.ts';
 
 export const ROUTES = {
+  ...backOfficeRoutes,
   ...billRoutes,
   ...configRoutes,
   ...homeRoutes,
@@ -19,6 +22,7 @@ export const ROUTES = {
   ...rewardRoutes,
   ...sandboxRoutes,
   ...sessionRoutes,
+  ...staffRoutes,
   ...transactionRoutes,
   ...transferRoutes,
   ...uploadRoutes,

@@ -12,6 +12,10 @@ export interface StaffRow {
   email: string;
   name: string;
   role: StaffRole;
+  passwordHash: string | null;
+  sealedAuthenticatorKey: string | null;
+  /** The time step of the last code accepted, so that none works twice. Null until enrolment is complete. */
+  lastCodeStep: number | null;
   disabledAt: Date | null;
   createdAt: Date;
 }
@@ -22,6 +26,9 @@ create table staff (
   email text not null unique,
   name text not null,
   role text not null check (role in ('support', 'operations', 'admin')),
+  password_hash text,
+  sealed_authenticator_key text,
+  last_code_step bigint,
   disabled_at timestamptz,
   created_at timestamptz not null
 );

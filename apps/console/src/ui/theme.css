@@ -1,0 +1,37 @@
+body {
+  background: var(--page);
+  font-size: var(--mantine-font-size-sm);
+}
+:focus-visible,
+.mantine-focus-auto:focus-visible {
+  outline: 2px solid var(--good);
+  outline-offset: 1px;
+}
+.mantine-Input-wrapper:not([data-error], :focus-within) {
+  --input-bd: var(--outline);
+}
+.mantine-Anchor-root {
+  text-decoration-color: color-mix(in srgb, currentColor 35%, transparent);
+  text-underline-offset: 2px;
+}
+.mantine-Modal-title {
+  font-size: var(--mantine-font-size-lg);
+  font-weight: 600;
+}
+.mantine-Table-table {
+  --table-border-color: var(--line);
+  --table-hover-color: var(--page);
+}
+.mantine-Table-th {
+  color: var(--secondary);
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  white-space: nowrap;
+}
+.mantine-Tabs-root {
+  --tab-border-color: var(--line);
+}
+.digits {
+  font-variant-numeric: tabular-nums;
+  white-space: nowrap;
+}

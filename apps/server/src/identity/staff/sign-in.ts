@@ -1,0 +1,44 @@
+import { type BodyOf, Refusal, type ResponseOf } from '@naira/contract';
+import { MINUTE_MS, plainText } from '@naira/rules';
+import { logStaffAction } from '../../operations/staff-log.ts';
+import { forgetAttempts, spendAttempt } from '../../platform/attempts.ts';
+import type { Context } from '../../platform/context.ts';
+import { transact } from '../../platform/work.ts';
+import { passwordMatches } from '../passwords.ts';
+import { beginEnrolment, spendCode } from './authenticator.ts';
+import { startStaffSession } from './staff-sessions.ts';
+
+/** Passwords and codes share it, and only a complete sign-in clears it. */
+const SIGN_INS = { what: 'staff sign-in attempts', most: 10, windowMs: 15 * MINUTE_MS };
+
+export async function signInStaff(
+  context: Context,
+  { password, code, enrol, ...typed }: BodyOf<'POST /ops/v1/auth/sign-in'>,
+): Promise<ResponseOf<'POST /ops/v1/auth/sign-in'>> {
+  const email = plainText(typed.email).toLowerCase();
+  await spendAttempt(context, SIGN_INS, email);
+  const member = await context.db
+    .selectFrom('staff')
+    .selectAll()
+    .where('email', '=', email)
+    .where('disabledAt', 'is', null)
+    .executeTakeFirst();
+  if (!(await passwordMatches(member?.passwordHash, password)) || !member) {
+    throw new Refusal('wrong_credentials', 'That email or password is wrong.');
+  }
+
+  const isEnrolled = member.lastCodeStep !== null;
+  const needsCode = isEnrolled || enrol || context.settings.mode === 'live';
+  if (needsCode && code === undefined) {
+    return { accessToken: null, enrolment: isEnrolled ? null : await beginEnrolment(context, member) };
+  }
+
+  return transact(context, async (work) => {
+    if (needsCode) await spendCode(work, member, code ?? '');
+    await forgetAttempts(context, SIGN_INS, email, work.db);
+    logStaffAction(work, member, {
+      action: needsCode && !isEnrolled ? 'Set up an authenticator and signed in' : 'Signed in',
+    });
+    return { accessToken: await startStaffSession(work, member.id), enrolment: null };
+  });
+}

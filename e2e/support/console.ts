@@ -1,0 +1,25 @@
+import type { StaffRole } from '@naira/contract';
+import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { SandboxDriver, TestStaff } from '../../apps/server/src/testing/sandbox-driver.ts';
+
+export const DESKTOP = { width: 1440, height: 900 };
+
+/** The console in a browser of its own, signed in as a new member of staff. Go to a page with `page.goto('/console/…')`. */
+export async function openConsole(
+  browser: Browser,
+  server: SandboxDriver,
+  role: StaffRole = 'operations',
+  options: BrowserContextOptions = {},
+): Promise<Page & { staff: TestStaff }> {
+  const staff = await server.staff(role);
+  const localStorage = [{ name: 'naira-console-token', value: staff.accessToken }];
+  const context = await browser.newContext({
+    baseURL: server.url,
+    viewport: DESKTOP,
+    storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+    ...options,
+  });
+  const page = await context.newPage();
+  await page.goto('/console/');
+  return Object.assign(page, { staff });
+}
