@@ -1,8 +1,9 @@
+import { later } from '@naira/rules';
 import { newId } from '../platform/ids.ts';
 import type { Work } from '../platform/work.ts';
 import type { Channel } from '../providers/notifier.ts';
-
-export const SEND_MESSAGES = 'send messages';
+import type { OutboxRow } from './schema.ts';
+import { FIRST_ATTEMPT_LEASE_MS, sendSoon } from './send-messages.ts';
 
 export interface Notice {
   /** The customer to tell. Someone who is not one yet has only a `phone`. */
@@ -20,22 +21,22 @@ export interface Notice {
 
 /** Queues a notice with the change that causes it. It is sent after the commit, so it can never block a payment. */
 export function notify(work: Work, { userId, channels = [], isSecret = false, ...notice }: Notice): void {
-  const { keys, dueWork } = work.context;
-  work.atCommit.insert('outbox', {
+  const row: OutboxRow = {
     id: newId(work.now),
     userId: userId ?? null,
     phone: notice.phone ?? null,
     title: notice.title,
-    text: isSecret ? keys.seal(notice.text) : notice.text,
+    text: isSecret ? work.context.keys.seal(notice.text) : notice.text,
     isSecret,
     link: notice.link ?? null,
     channels,
     unsent: channels,
     attempts: 0,
-    nextAttemptAt: channels.length > 0 ? work.now : null,
+    nextAttemptAt: channels.length > 0 ? later(work.now, FIRST_ATTEMPT_LEASE_MS) : null,
     failure: null,
     createdAt: work.now,
-  });
-  if (channels.length > 0) work.afterCommit(() => dueWork.wake(SEND_MESSAGES));
+  };
+  work.atCommit.insert('outbox', row);
+  if (channels.length > 0) work.afterCommit(() => sendSoon(work.context, row));
   if (userId && !isSecret) work.changed(userId, ['home', 'notifications']);
 }

@@ -1,11 +1,11 @@
 import { MINUTE_MS, SECOND_MS, later } from '@naira/rules';
 import pLimit from 'p-limit';
-import type { Context } from '../platform/context.ts';
+import { type Context, oncePerContext } from '../platform/context.ts';
 import { claimDue, earliestDue } from '../platform/database/claim-due.ts';
 import { anyOf } from '../platform/database/tables.ts';
 import type { Job } from '../platform/due-work.ts';
 import { transact } from '../platform/work.ts';
-import { SEND_MESSAGES } from './notify.ts';
+
 import { type Contact, messagesFor } from './outbox-messages.ts';
 import { type StaffQueue, queueChanged } from './queues.ts';
 import type { OutboxRow } from './schema.ts';
@@ -15,6 +15,20 @@ const CLAIM = { table: 'outbox', column: 'nextAttemptAt', most: 1000, leaseMs: 5
 const SENDS_AT_ONCE = 40;
 const PROGRESS = { key: 'id', columns: ['unsent', 'attempts', 'nextAttemptAt', 'failure'] } as const;
 
+export const SEND_MESSAGES = 'send messages';
+
+/** A notice is written already leased to the node that made it, which saves claiming it and reading it back. */
+export const FIRST_ATTEMPT_LEASE_MS = MINUTE_MS;
+const MOST_IN_HAND = 20_000;
+const noticesInHand = oncePerContext((): OutboxRow[] => []);
+
+/** One that this node cannot take, or dies holding, is claimed from the table when its lease ends. */
+export function sendSoon(context: Context, notice: OutboxRow): void {
+  const inHand = noticesInHand(context);
+  if (inHand.length < MOST_IN_HAND) inHand.push(notice);
+  context.dueWork.wake(SEND_MESSAGES);
+}
+
 export const failedMessagesQueue: StaffQueue = {
   name: 'failed-messages',
   waiting: (db) => db.selectFrom('outbox').select('id').where('failure', 'is not', null),
@@ -22,11 +36,14 @@ export const failedMessagesQueue: StaffQueue = {
 
 export const sendMessages: Job<Context> = {
   name: SEND_MESSAGES,
-  gatherMs: 50,
+  gatherMs: 100,
   dueSince: (context) => earliestDue(context, CLAIM),
   async run(context) {
-    const notices = await claimDue(context, CLAIM);
-    if (notices.length === 0) return 0;
+    const now = context.clock.now();
+    const inHand = noticesInHand(context).splice(0, CLAIM.most);
+    const stillLeased = inHand.filter(({ nextAttemptAt }) => nextAttemptAt !== null && nextAttemptAt > now);
+    const notices = [...stillLeased, ...(await claimDue(context, CLAIM))];
+    if (notices.length === 0) return inHand.length;
 
     const contacts = await contactsOf(context, notices);
     const progress = await pLimit(SENDS_AT_ONCE).map(notices, (notice) =>

@@ -55,11 +55,7 @@ function statementFor({ table, shape, rows }: Group): { text: (json: string) => 
   const columns = fields.map(snakeCase);
   const name = snakeCase(table);
 
-  const records = Array.from(rows, (row) => {
-    const record: Row = {};
-    columns.forEach((column, index) => (record[column] = row[fields[index] ?? ''] ?? undefined));
-    return record;
-  });
+  const records = toRecords(rows, fields, columns);
 
   const text = (json: string): string => {
     const source = `json_populate_recordset(null::${name}, ${json}) given`;
@@ -69,6 +65,23 @@ function statementFor({ table, shape, rows }: Group): { text: (json: string) => 
     return `update ${name} set ${assignments.join()} from ${source} where ${name}.${key} = given.${key}`;
   };
   return { text, payload: JSON.stringify(records) };
+}
+
+/** Rows under their SQL names. A missing key reads as null, so nulls are left out. */
+function toRecords(rows: Set<Row>, fields: readonly string[], columns: string[]): Row[] {
+  // A batch shares a few instants, and writing one out is the dearest part of a row.
+  const instants = new Map<Date, string>();
+  const textOf = (instant: Date): string | undefined =>
+    instants.get(instant) ?? instants.set(instant, instant.toISOString()).get(instant);
+
+  return Array.from(rows, (row) => {
+    const record: Row = {};
+    fields.forEach((field, index) => {
+      const value = row[field] ?? null;
+      if (value !== null) record[columns[index] ?? ''] = value instanceof Date ? textOf(value) : value;
+    });
+    return record;
+  });
 }
 
 function snakeCase(name: string): string {

@@ -15,6 +15,8 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     connectionString: url,
     types,
     keepAlive: true,
+    // The defaults assume spinning disks and long queries, and scan a whole table for a batch of keys.
+    options: '-c random_page_cost=1.1 -c jit=off',
     connectionTimeoutMillis: 10_000,
     // A paused node must not hold its wallet locks for ever.
     idle_in_transaction_session_timeout: 15_000,
