@@ -4,6 +4,7 @@ import { backOffice } from './features/back-office/back-office.ts';
 import { bills } from './features/bills/bills.ts';
 import { config } from './features/config/config.ts';
 import { home } from './features/home/home.ts';
+import { loans } from './features/loans/loans.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
@@ -25,6 +26,8 @@ export const FEATURES: readonly Feature[] = [
   identity,
   staff,
   checkout,
+  // Arrears are collected before any other reaction can spend new money.
+  loans,
   backOffice,
   bills,
   config,

@@ -10,6 +10,8 @@ export * from './routes/cases.ts';
 export * from './routes/config.ts';
 export * from './routes/home.ts';
 export * from './routes/ledger.ts';
+export * from './routes/loan-reviews.ts';
+export * from './routes/loans.ts';
 export * from './routes/rewards.ts';
 export * from './routes/sandbox.ts';
 export * from './routes/sessions.ts';

@@ -3,6 +3,8 @@ import { billRoutes } from './routes/bills.ts';
 import { configRoutes } from './routes/config.ts';
 import { homeRoutes } from './routes/home.ts';
 import { ledgerRoutes } from './routes/ledger.ts';
+import { loanReviewRoutes } from './routes/loan-reviews.ts';
+import { loanRoutes } from './routes/loans.ts';
 import { rewardRoutes } from './routes/rewards.ts';
 import { sandboxRoutes } from './routes/sandbox.ts';
 import { sessionRoutes } from './routes/sessions.ts';
@@ -19,6 +21,8 @@ export const ROUTES = {
   ...configRoutes,
   ...homeRoutes,
   ...ledgerRoutes,
+  ...loanReviewRoutes,
+  ...loanRoutes,
   ...rewardRoutes,
   ...sandboxRoutes,
   ...sessionRoutes,

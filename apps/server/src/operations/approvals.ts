@@ -122,6 +122,20 @@ export async function decideApproval(
   });
 }
 
+/** Takes back the request that waits on a subject, if there is one, because events have overtaken it. */
+export async function withdrawApproval(
+  books: Books,
+  { kind, subject }: Pick<ApprovalRow, 'kind' | 'subject'>,
+  why: string,
+): Promise<void> {
+  await books.db
+    .updateTable('approvals')
+    .set({ status: 'declined', decidedAt: books.now, decisionNote: why })
+    .where((where) => where.and({ kind, subject, status: 'waiting' }))
+    .execute();
+  queueChanged(books, approvalsQueue.name);
+}
+
 function actionOf({ features }: Context, kind: string): GuardedAction<never> {
   const action = features.flatMap((feature) => feature.approvals ?? []).find((known) => known.kind === kind);
   if (!action) throw new Error(`No feature describes the approval "${kind}"`);

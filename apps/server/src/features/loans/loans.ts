@@ -1,0 +1,40 @@
+import type { Context, Feature } from '../../platform/context.ts';
+import { LOAN_CHECKS } from './audits.ts';
+import { eraseLoanDetails, exportLoans, loanBlockers } from './customer-data.ts';
+import { customerRoutes } from './customer-routes.ts';
+import { disbursal } from './decide.ts';
+import { checkLoans } from './due-work.ts';
+import { LOANS_QUEUE } from './loan-rows.ts';
+import { collectFromCredits, loanRepayment } from './repayments.ts';
+import { loansSchema } from './schema.ts';
+import { staffRoutes } from './staff-routes.ts';
+
+export const loans: Feature = {
+  migrations: { '220-loans': loansSchema },
+  routes: [...customerRoutes, ...staffRoutes],
+  payments: [loanRepayment],
+  approvals: [disbursal],
+  dueWork: [checkLoans],
+  react: collectFromCredits,
+  audits: LOAN_CHECKS,
+  queues: [
+    {
+      name: LOANS_QUEUE,
+      waiting: (db) => db.selectFrom('loans').select('id').where('status', '=', 'under_review'),
+    },
+  ],
+  badge: { name: 'guarantor-requests', count: countUnanswered },
+  deletionBlockers: loanBlockers,
+  erase: eraseLoanDetails,
+  exportData: exportLoans,
+};
+
+async function countUnanswered({ db, clock }: Context, guarantorId: string): Promise<number> {
+  const { count } = await db
+    .selectFrom('guarantorRequests')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where((where) => where.and({ guarantorId, status: 'pending' }))
+    .where('expiresAt', '>', clock.now())
+    .executeTakeFirstOrThrow();
+  return count;
+}
