@@ -75,6 +75,7 @@ export function CheckoutSheet({ payment: first, requote, warnings, close }: Chec
     <SheetFrame
       title="Confirm payment"
       hidesTitle
+      step={isAtPin ? 'pin' : step.name}
       footer={footer}
       onClose={step.name === 'sending' ? undefined : () => close()}
     >

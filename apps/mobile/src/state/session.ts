@@ -1,6 +1,7 @@
 import type { Tokens, User } from '@naira/contract';
 import { proxy, useSnapshot } from 'valtio';
 import { eraseSecret, readSecret, writeSecret } from '../device/secure-storage';
+import { unlock } from './lock';
 import { storedState } from './stored-state';
 
 export function storedTokens(): Tokens | null {
@@ -27,9 +28,10 @@ export function keepUser(user: User): void {
   profile.user = { ...user };
 }
 
-/** Leads to Home. */
+/** Leads to Home, unlocked, as the customer has just set their PIN. */
 export function finishOnboarding(): void {
   session.isOnboarding = false;
+  unlock();
 }
 
 /** Null while signed out, and for the moment in which a screen is on its way out. */

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE, type Space, useColors } from './theme';
 
 const ALIGNMENTS = { start: 'flex-start', center: 'center', end: 'flex-end', stretch: 'stretch' } as const;
@@ -9,6 +9,11 @@ const JUSTIFICATIONS = {
   end: 'flex-end',
   between: 'space-between',
 } as const;
+
+// Not inline: on the web an inline `padding` would beat a style sheet's `paddingTop`.
+const PADDINGS = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACE).map(([name, padding]) => [name, { padding }])),
+);
 
 interface BoxProps extends ViewProps {
   gap?: Space;
@@ -22,7 +27,7 @@ interface BoxProps extends ViewProps {
 /** Children one under another. */
 export function Stack({
   gap = 'md',
-  padding = 'none',
+  padding,
   align = 'stretch',
   justify = 'start',
   grow,
@@ -31,11 +36,10 @@ export function Stack({
 }: BoxProps): ReactNode {
   const box = {
     gap: SPACE[gap],
-    padding: SPACE[padding],
     alignItems: ALIGNMENTS[align],
     justifyContent: JUSTIFICATIONS[justify],
   };
-  return <View style={[box, grow && { flex: 1 }, style]} {...props} />;
+  return <View style={[box, padding && PADDINGS[padding], grow && { flex: 1 }, style]} {...props} />;
 }
 
 /** Children side by side. */

@@ -14,8 +14,9 @@ import { Field, FieldBox, type Labelled } from './forms/field';
 import type { FieldProps } from './forms/use-form';
 import { Icon, IconTile } from './icon';
 import { Row } from './layout';
+import { useConfirm, usePresent } from './prompts';
 import { ListRow } from './rows';
-import { SheetFrame, useConfirm, usePresent } from './sheet';
+import { SheetFrame } from './sheet';
 import { Text } from './text';
 import { RADIUS, useColors } from './theme';
 

@@ -10,7 +10,7 @@ import { useIsOnline } from '../state';
 import { IconButton } from './button';
 import { Icon } from './icon';
 import { Row, Stack } from './layout';
-import { useConfirm } from './sheet';
+import { useConfirm } from './prompts';
 import { Text } from './text';
 import { SPACE, useColors } from './theme';
 import { usePress } from './touchable';

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useCallback, useEffect, useId, useLayoutEffect, useState } from 'react';
+import { type ReactNode, useEffect, useId, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   BackHandler,
@@ -13,11 +13,13 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, IconButton } from './button';
+import { IconButton } from './button';
 import { Row, Stack } from './layout';
 import { usePlaceSheet } from './sheet-host';
 import { Text } from './text';
 import { RADIUS, SPACE, useColors } from './theme';
+
+const DOUBLE_TAP_MS = 300;
 
 interface SheetFrameProps {
   title: string;
@@ -28,6 +30,8 @@ interface SheetFrameProps {
   footer?: ReactNode;
   /** Fills the screen's height and leaves scrolling to the content: for long lists. */
   isTall?: boolean;
+  /** Names what is shown, in a sheet whose buttons give way to others. */
+  step?: string;
   children?: ReactNode;
 }
 
@@ -38,6 +42,7 @@ export function SheetFrame({
   onClose,
   footer,
   isTall,
+  step,
   children,
 }: SheetFrameProps): ReactNode {
   const colors = useColors();
@@ -100,8 +105,19 @@ export function SheetFrame({
           {onClose && <IconButton icon={X} label="Close" color="secondary" onPress={onClose} />}
         </View>
       </Animated.View>
+      <TapShield key={step} />
     </KeyboardAvoidingView>
   );
+}
+
+/** The second half of a double tap must not press whatever has just appeared under the finger. */
+function TapShield(): ReactNode {
+  const [isUp, setUp] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isUp && <View collapsable={false} style={StyleSheet.absoluteFill} />;
 }
 
 /** Android's Back and a keyboard's Escape close the sheet, and never reach the screen under it. */
@@ -129,60 +145,6 @@ export function Sheet({ isOpen, ...frame }: SheetFrameProps & { isOpen: boolean 
   });
   useLayoutEffect(() => (isOpen ? () => place(key) : undefined), [isOpen, key, place]);
   return null;
-}
-
-type Present = <Answer>(
-  render: (close: (answer?: Answer) => void) => ReactNode,
-) => Promise<Answer | undefined>;
-
-/** Shows a `SheetFrame` from a handler, and answers what it was closed with. */
-export function usePresent(): Present {
-  const place = usePlaceSheet();
-  const key = useId();
-  return useCallback<Present>(
-    (render) =>
-      new Promise((resolve) => {
-        place(
-          key,
-          render((answer) => {
-            place(key);
-            resolve(answer);
-          }),
-        );
-      }),
-    [key, place],
-  );
-}
-
-interface Question {
-  title: string;
-  message: string;
-  /** The button that goes ahead, named by what it does. */
-  action: string;
-  cancel?: string;
-  isDanger?: boolean;
-}
-
-/** `if (await confirm({ title, message, action })) …` */
-export function useConfirm(): (question: Question) => Promise<boolean> {
-  const present = usePresent();
-  return async ({ title, message, action, cancel = 'Cancel', isDanger }) => {
-    const answer = await present<boolean>((close) => (
-      <SheetFrame
-        title={title}
-        onClose={() => close()}
-        footer={
-          <>
-            <Button label={action} variant={isDanger ? 'danger' : 'primary'} onPress={() => close(true)} />
-            <Button label={cancel} variant="plain" onPress={() => close()} />
-          </>
-        }
-      >
-        <Text color="secondary">{message}</Text>
-      </SheetFrame>
-    ));
-    return answer === true;
-  };
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { TYPE, useColors } from './theme';
+
+const VARIANTS = StyleSheet.create(TYPE);
+const WIDTHS = StyleSheet.create({ fit: { flexShrink: 1 }, grow: { flex: 1 } });
 
 export type Ink = 'text' | 'secondary' | 'action' | 'onAction' | 'pending' | 'danger' | 'earnings';
 
@@ -18,7 +21,7 @@ export function Text({ variant = 'body', color, align, grow, style, ...props }: 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[TYPE[variant], { color: ink, textAlign: align, flexShrink: 1 }, grow && { flex: 1 }, style]}
+      style={[VARIANTS[variant], grow ? WIDTHS.grow : WIDTHS.fit, { color: ink, textAlign: align }, style]}
       {...props}
     />
   );

@@ -1,11 +1,15 @@
 import type { TransactionSummary } from '@naira/contract';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useToday } from '../state';
 import { Stack } from './layout';
 import { Money } from './money';
 import { ListRow } from './rows';
 import { StatusBadge } from './status';
 import { STATUS_LOOKS, formatWhen, lookOf } from './transaction-look';
+
+/** Below this, the name needs the room more. */
+const LEAST_WIDTH_WITH_ICON = 350;
 
 interface TransactionRowProps {
   transaction: TransactionSummary;
@@ -16,11 +20,12 @@ interface TransactionRowProps {
 export function TransactionRow({ transaction, isAmountHidden, onPress }: TransactionRowProps): ReactNode {
   const { counterparty, direction, status, amountKobo, createdAt } = transaction;
   const { label, icon } = lookOf(transaction);
+  const { width, fontScale } = useWindowDimensions();
   const wasUndone = status === 'failed' || status === 'reversed';
   return (
     <ListRow
       isCompact
-      icon={icon}
+      icon={width / fontScale < LEAST_WIDTH_WITH_ICON ? undefined : icon}
       tone={direction === 'in' ? 'success' : 'neutral'}
       title={counterparty.name}
       subtitle={`${label} · ${formatWhen(createdAt, useToday())}`}
