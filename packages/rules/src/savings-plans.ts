@@ -1,6 +1,6 @@
 import { formatNaira, formatNairaShort } from './format-money.ts';
-import { type Day, addDays, addMonths, formatDay } from './lagos-time.ts';
-import { type Kobo, MAX_AMOUNT_KOBO, naira, remainingKobo } from './money.ts';
+import { type Day, addDays, addMonths, daysBetween, formatDay } from './lagos-time.ts';
+import { KOBO_PER_NAIRA, type Kobo, MAX_AMOUNT_KOBO, naira, remainingKobo } from './money.ts';
 import type { Objection } from './transfer-limits.ts';
 
 export const PLAN_PURPOSES = ['rent', 'education', 'business', 'emergency', 'other'] as const;
@@ -58,6 +58,12 @@ export function objectToPlanWithdrawal(amountKobo: Kobo, planBalanceKobo: Kobo):
 /** Rounded down, so 100 means that the target is met. */
 export function percentSaved(savedKobo: Kobo, targetKobo: Kobo): number {
   return Math.min(100, Number((BigInt(savedKobo) * 100n) / BigInt(targetKobo)));
+}
+
+/** The whole naira to save now and every seventh day, to make up `shortKobo` before `endDate`. */
+export function weeklySavingFor(shortKobo: Kobo, today: Day, endDate: Day): Kobo {
+  const weeks = Math.max(1, Math.ceil(daysBetween(today, endDate) / 7));
+  return naira(Math.ceil(shortKobo / (weeks * KOBO_PER_NAIRA)));
 }
 
 function invalid(message: string): Objection {

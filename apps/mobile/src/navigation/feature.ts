@@ -1,4 +1,4 @@
-import type { Transaction, User } from '@naira/contract';
+import type { Transaction, User, VaultPlan } from '@naira/contract';
 import type { Kobo } from '@naira/rules';
 import type { ComponentType } from 'react';
 import type { IconType } from '../ui';
@@ -78,6 +78,8 @@ export interface Slots {
   transferWarnings: { transfer: TransferDraft; accountName: string };
   billFormTop: FormSlot<BillDraft> & { category: string };
   billFormBottom: FormSlot<BillDraft> & { category: string };
+  /** Under a running savings plan's balance. */
+  planSections: { plan: VaultPlan };
   receiptSections: { transaction: Transaction };
   /** Beside Share in the Receipt's footer: a `<Button grow variant="secondary">`. */
   receiptActions: { transaction: Transaction };

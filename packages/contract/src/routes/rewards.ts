@@ -7,7 +7,8 @@ export const Rewards = Closed({ referralCode: Type.String(), earnedKobo: Money, 
 export type Rewards = Static<typeof Rewards>;
 
 export const Referral = Closed({
-  refereeId: Id,
+  /** The referee's. */
+  id: Id,
   /** First name and initial. */
   name: Type.String(),
   status: OneOf(['pending', 'earned', 'withdrawn']),

@@ -36,7 +36,7 @@ export function readReferrals(
     const status = row.status ?? 'pending';
     const hasLeft = row.deletionRequestedAt !== null;
     return {
-      refereeId: row.id,
+      id: row.id,
       name: hasLeft ? 'Former customer' : nameWithInitial(row),
       status,
       commissionKobo: row.commissionKobo,
