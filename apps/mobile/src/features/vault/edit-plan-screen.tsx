@@ -61,7 +61,7 @@ export function EditPlanScreen({ route }: ScreenProps<'EditPlan'>): ReactNode {
       hasUnsavedInput={form.isDirty}
       footer={
         <>
-          <FormError message={form.error} />
+          <FormError form={form} />
           <Button label="Save" needsNetwork onPress={save} />
         </>
       }

@@ -75,7 +75,7 @@ export function NewPlanScreen(): ReactNode {
       hasUnsavedInput={form.isDirty}
       footer={
         <>
-          <FormError message={form.error} />
+          <FormError form={form} />
           <Button label="Create plan" needsNetwork onPress={create} />
         </>
       }
