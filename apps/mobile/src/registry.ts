@@ -1,10 +1,12 @@
 import { checkout } from './checkout';
+import { bills } from './features/bills';
 import { home } from './features/home';
 import { lock } from './features/lock';
 import { rewards } from './features/rewards';
 import { send } from './features/send';
 import { vault } from './features/vault';
+import { transactions } from './features/transactions';
 import type { Feature } from './navigation';
 
 /** Every feature of the app. Where several draw in one slot, they appear in this order. */
-export const FEATURES: readonly Feature[] = [checkout, home, lock, send, rewards, vault];
+export const FEATURES: readonly Feature[] = [checkout, home, lock, send, bills, transactions, rewards, vault];

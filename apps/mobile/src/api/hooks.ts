@@ -107,8 +107,10 @@ export function primeApi<Name extends RouteName>(
   name: Name,
   request: RequestOf<Name>,
   response: ResponseOf<Name>,
+  knownAtMs = Date.now(),
 ): void {
   const queryKey = keyOf(name, request);
+  if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) > knownAtMs) return;
   queryClient.setQueryDefaults(queryKey, settingsOf(name));
-  queryClient.setQueryData<unknown>(queryKey, response);
+  queryClient.setQueryData<unknown>(queryKey, response, { updatedAt: knownAtMs });
 }

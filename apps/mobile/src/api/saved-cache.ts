@@ -38,8 +38,11 @@ function save(): void {
     shouldDehydrateQuery: (query) => query.state.data !== undefined && query.meta?.isSaved === true,
     serializeData: firstPages,
   });
+  // What is in use comes first, so that browsing cannot push out the balance or the kept tokens.
+  const inUse = ({ queryHash }: { queryHash: string }): number =>
+    Number(queryClient.getQueryCache().get(queryHash)?.isActive());
   const newest = queries
-    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .sort((one, other) => inUse(other) - inUse(one) || other.state.dataUpdatedAt - one.state.dataUpdatedAt)
     .slice(0, MOST_SAVED_READS)
     .map((query) => ({
       ...query,

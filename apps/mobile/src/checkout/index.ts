@@ -2,6 +2,7 @@ import type { Feature } from '../navigation';
 import { ReceiptScreen } from './receipt/receipt-screen';
 import { ResumeAtLaunch, UnconfirmedNotices } from './recovery';
 
+export type { Quote } from './payment';
 export { PinEntry } from './pin-entry';
 export { useCheckout } from './use-checkout';
 export { usePinPrompt } from './use-pin-prompt';

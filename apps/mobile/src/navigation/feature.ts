@@ -51,6 +51,7 @@ export interface BillDraft {
   productCode: string;
   customerId: string;
   amountKobo: Kobo;
+  quantity: number;
 }
 
 /** A payment form, as a section from another feature sees it. */

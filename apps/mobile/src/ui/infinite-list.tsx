@@ -53,7 +53,9 @@ export function InfiniteList<Item extends { id: string }>({
       ListFooterComponent={
         <Stack padding="md">
           {query.isFetchingNextPage && <ActivityIndicator aria-label="Loading more" color={colors.action} />}
-          {query.isFetchNextPageError && <Button label="Load more" variant="secondary" onPress={loadMore} />}
+          {query.hasNextPage && !query.isFetchingNextPage && (
+            <Button label="Load more" variant="secondary" onPress={loadMore} />
+          )}
         </Stack>
       }
       renderItem={({ item, index }) => {

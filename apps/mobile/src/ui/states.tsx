@@ -75,7 +75,7 @@ export function EmptyState({ icon, tone, title, message, children }: EmptyStateP
   );
 }
 
-interface Read<Data> {
+export interface Read<Data> {
   data: Data | undefined;
   error: Error | null;
   isPaused: boolean;

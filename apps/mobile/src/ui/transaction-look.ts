@@ -1,5 +1,5 @@
 import type { TransactionStatus, TransactionSummary, TransactionType } from '@naira/contract';
-import { addDays, inLagos, lagosDay } from '@naira/rules';
+import { BILL_CATEGORY_NAMES, type BillCategory, addDays, inLagos, lagosDay } from '@naira/rules';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -42,13 +42,13 @@ export const TYPE_LOOKS: Record<TransactionType, Look> = {
   adjustment: { label: 'Adjustment', icon: Scale },
 };
 
-const BILL_LOOKS: Record<string, Look> = {
-  airtime: { label: 'Airtime', icon: Smartphone },
-  data: { label: 'Data', icon: Wifi },
-  electricity: { label: 'Electricity', icon: Zap },
-  cable: { label: 'Cable TV', icon: Tv },
-  betting: { label: 'Betting', icon: Trophy },
-  exam: { label: 'Exam PINs', icon: GraduationCap },
+export const BILL_LOOKS: Record<BillCategory, Look> = {
+  airtime: { label: BILL_CATEGORY_NAMES.airtime, icon: Smartphone },
+  data: { label: BILL_CATEGORY_NAMES.data, icon: Wifi },
+  electricity: { label: BILL_CATEGORY_NAMES.electricity, icon: Zap },
+  cable: { label: BILL_CATEGORY_NAMES.cable, icon: Tv },
+  betting: { label: BILL_CATEGORY_NAMES.betting, icon: Trophy },
+  exam: { label: BILL_CATEGORY_NAMES.exam, icon: GraduationCap },
 };
 
 export const STATUS_LOOKS: Record<TransactionStatus, Look & { tone: Tone }> = {
@@ -59,7 +59,9 @@ export const STATUS_LOOKS: Record<TransactionStatus, Look & { tone: Tone }> = {
 };
 
 export function lookOf({ type, category }: Pick<TransactionSummary, 'type' | 'category'>): Look {
-  return (type === 'bill' ? BILL_LOOKS[category ?? ''] : undefined) ?? TYPE_LOOKS[type];
+  return type === 'bill' && category && category in BILL_LOOKS
+    ? BILL_LOOKS[category as BillCategory]
+    : TYPE_LOOKS[type];
 }
 
 /** `18:42` today, then `Yesterday`, `4 Jan`, and `4 Jan 2026` in another year. */

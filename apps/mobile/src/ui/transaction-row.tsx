@@ -1,4 +1,5 @@
 import type { TransactionSummary } from '@naira/contract';
+import { lagosDay } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useToday } from '../state';
@@ -14,13 +15,21 @@ const LEAST_WIDTH_WITH_ICON = 350;
 interface TransactionRowProps {
   transaction: TransactionSummary;
   isAmountHidden?: boolean;
+  /** A heading already gives the day, so the row gives the time. */
+  isUnderItsDay?: boolean;
   onPress: () => void;
 }
 
-export function TransactionRow({ transaction, isAmountHidden, onPress }: TransactionRowProps): ReactNode {
+export function TransactionRow({
+  transaction,
+  isAmountHidden,
+  isUnderItsDay,
+  onPress,
+}: TransactionRowProps): ReactNode {
   const { counterparty, direction, status, amountKobo, createdAt } = transaction;
   const { label, icon } = lookOf(transaction);
   const { width, fontScale } = useWindowDimensions();
+  const today = useToday();
   const wasUndone = status === 'failed' || status === 'reversed';
   return (
     <ListRow
@@ -28,7 +37,7 @@ export function TransactionRow({ transaction, isAmountHidden, onPress }: Transac
       icon={width / fontScale < LEAST_WIDTH_WITH_ICON ? undefined : icon}
       tone={direction === 'in' ? 'success' : 'neutral'}
       title={counterparty.name}
-      subtitle={`${label} · ${formatWhen(createdAt, useToday())}`}
+      subtitle={`${label} · ${formatWhen(createdAt, isUnderItsDay ? lagosDay(createdAt) : today)}`}
       onPress={onPress}
       trailing={
         <Stack gap="none" align="end">

@@ -15,7 +15,8 @@ export interface TestServer extends SandboxDriver, App {
   changeConfig(change: (config: Config) => void): Promise<void>;
 }
 
-export interface TestServerOptions extends Pick<AppOptions, 'adaptProviders' | 'publicDir'> {
+export interface TestServerOptions
+  extends Pick<AppOptions, 'adaptProviders' | 'publicDir'>, Partial<Pick<AppOptions, 'log'>> {
   env?: Environment;
   /** Where the clock starts, so that no test depends on the real date. */
   startsAt?: string;
@@ -33,7 +34,7 @@ export async function startTestServer(
   const app = await createApp({
     ...options,
     settings: readSettings({ ...TEST_SECRETS, DATABASE_URL: database.url, ...options.env }, tmpdir()),
-    log: testLog,
+    log: options.log ?? testLog,
     database,
     realNowMs: () => Math.round(Date.now() + shiftMs),
   });

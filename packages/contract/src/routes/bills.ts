@@ -63,6 +63,8 @@ export const BettingLimitStatus = Closed({
 });
 export type BettingLimitStatus = Static<typeof BettingLimitStatus>;
 
+export const KEPT_TOKEN_PURCHASES = 20;
+
 export const billRoutes = {
   'GET /v1/billers': {
     summary: 'The billers that can be paid, with their products and prices',
@@ -81,6 +83,11 @@ export const billRoutes = {
     access: 'customer',
     body: Closed({ ...payFields, ...BillDetails.properties }),
     response: Transaction,
+  },
+  'GET /v1/tokens': {
+    summary: `The latest ${KEPT_TOKEN_PURCHASES} purchases that delivered a token or PINs`,
+    access: 'customer',
+    response: List(Transaction),
   },
   'GET /v1/betting-limit': {
     summary: "The customer's own limit on betting",

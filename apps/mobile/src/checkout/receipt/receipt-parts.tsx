@@ -69,7 +69,8 @@ export function ReceiptDetails({ transaction, canCopy, ownerName }: ReceiptDetai
             label: CUSTOMER_ID_LABELS[category ?? ''] ?? 'Customer ID',
             value: formatPhone(customerId),
           },
-          narration && { label: 'Narration', value: narration },
+          // A bill's narration only repeats the rows above.
+          transaction.type !== 'bill' && narration && { label: 'Narration', value: narration },
           ...chargeRows(isOut && charges.length === 0 ? NO_FEE : charges),
           { label: 'Date', value: formatMoment(transaction.createdAt) },
           { label: 'Reference', value: transaction.reference, canCopy },

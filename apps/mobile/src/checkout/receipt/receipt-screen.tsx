@@ -1,7 +1,6 @@
 import type { Transaction } from '@naira/contract';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { type ReactNode, useState } from 'react';
-import { useApi } from '../../api';
 import { type ScreenProps, Slot } from '../../navigation';
 import { useNow } from '../../state';
 import { Button, Card, Notice, QueryView, Row, Screen, Timeline } from '../../ui';
@@ -9,9 +8,10 @@ import { ReceiptDetails, ReceiptHead } from './receipt-parts';
 import { Secrets } from './secrets';
 import { ShareSheet } from './share-sheet';
 import { explanationOf, timelineOf } from './story';
+import { useReceipt } from './use-receipt';
 
 export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
-  const query = useApi('GET /v1/transactions/:id', { params: { id: route.params.id } });
+  const query = useReceipt(route.params.id);
   const [isSharing, setSharing] = useState(false);
   const footer = query.data && (
     <Row gap="sm">

@@ -17,6 +17,7 @@ const KINDS = {
   text: {},
   name: { autoCapitalize: 'words', autoCorrect: false },
   digits: { ...VERBATIM, inputMode: 'numeric' },
+  id: VERBATIM,
   code: { autoCapitalize: 'characters', autoCorrect: false },
   phone: { ...VERBATIM, inputMode: 'tel', autoComplete: 'tel' },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },

@@ -6,12 +6,15 @@ import { route } from '../../platform/http/route.ts';
 import { readBettingLimit, setBettingLimit, storeBettingLimit } from './betting-limit.ts';
 import { billPayment } from './bill-payment.ts';
 import { findBillPayee, findOnSale, listBillers } from './find-bill.ts';
+import { announceTokens, latestTokens, tokensIndex } from './tokens.ts';
 
 /** Stops the billers' customers being read out number by number. */
 const LOOK_UPS = { what: 'biller look-ups', most: 120, windowMs: 10 * MINUTE_MS };
 
 export const bills: Feature = {
+  migrations: { '061-tokens': tokensIndex },
   payments: [billPayment],
+  react: announceTokens,
   routes: [
     route('GET /v1/billers', async (context) => ({ items: [...(await listBillers(context))] })),
     route('POST /v1/bills/resolve', async (context, { userId, body }) => {
@@ -24,6 +27,7 @@ export const bills: Feature = {
       return { customerName: name ?? null, minKobo: minKobo ?? null };
     }),
     paymentRoute('POST /v1/bills', billPayment),
+    route('GET /v1/tokens', async (context, { userId }) => ({ items: await latestTokens(context, userId) })),
     route('GET /v1/betting-limit', (context, { userId }) => readBettingLimit(context, userId)),
     route('PUT /v1/betting-limit', async (context, { userId, body }) => {
       await setBettingLimit(context, userId, body.limitKobo);
