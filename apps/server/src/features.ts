@@ -7,12 +7,15 @@ import { home } from './features/home/home.ts';
 import { loans } from './features/loans/loans.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
 import { rewards } from './features/rewards/rewards.ts';
+import { safeguards } from './features/safeguards/safeguards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
 import { transactions } from './features/transactions/transactions.ts';
 import { transfers } from './features/transfers/transfers.ts';
 import { uploads } from './features/uploads/uploads.ts';
 import { vault } from './features/vault/vault.ts';
 import { identity } from './identity/identity.ts';
+import { kyc } from './identity/kyc/kyc.ts';
+import { recovery } from './identity/recovery/recovery.ts';
 import { staff } from './identity/staff/staff.ts';
 import { ledger } from './ledger/ledger.ts';
 import { operations } from './operations/operations.ts';
@@ -24,6 +27,8 @@ export const FEATURES: readonly Feature[] = [
   ledger,
   operations,
   identity,
+  kyc,
+  recovery,
   staff,
   checkout,
   // Arrears are collected before any other reaction can spend new money.
@@ -34,6 +39,7 @@ export const FEATURES: readonly Feature[] = [
   home,
   paymentEvents,
   rewards,
+  safeguards,
   sandbox,
   transactions,
   transfers,

@@ -1,7 +1,10 @@
+import { accountRoutes } from './routes/account.ts';
+import { authRoutes } from './routes/auth.ts';
 import { backOfficeRoutes } from './routes/back-office.ts';
 import { billRoutes } from './routes/bills.ts';
 import { configRoutes } from './routes/config.ts';
 import { homeRoutes } from './routes/home.ts';
+import { kycRoutes } from './routes/kyc.ts';
 import { ledgerRoutes } from './routes/ledger.ts';
 import { loanReviewRoutes } from './routes/loan-reviews.ts';
 import { loanRoutes } from './routes/loans.ts';
@@ -16,10 +19,13 @@ import { vaultRoutes } from './routes/vault.ts';
 import { webhookRoutes } from './routes/webhooks.ts';
 
 export const ROUTES = {
+  ...accountRoutes,
+  ...authRoutes,
   ...backOfficeRoutes,
   ...billRoutes,
   ...configRoutes,
   ...homeRoutes,
+  ...kycRoutes,
   ...ledgerRoutes,
   ...loanReviewRoutes,
   ...loanRoutes,

@@ -9,6 +9,7 @@ export * from './bills/networks.ts';
 export * from './charges.ts';
 export * from './config.ts';
 export * from './format-money.ts';
+export * from './identity.ts';
 export * from './lagos-time.ts';
 export * from './loan-arrears.ts';
 export * from './loan-eligibility.ts';

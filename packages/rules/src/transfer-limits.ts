@@ -15,9 +15,22 @@ export interface Sender {
   ownDailyLimitKobo: Kobo | null;
 }
 
-export function dailyTransferLimit(sender: Sender, { transfers }: Config): Kobo {
+export function dailyTransferLimit(sender: Omit<Sender, 'sentTodayKobo'>, { transfers }: Config): Kobo {
   const ours = sender.isVerified ? transfers.verifiedDailyKobo : transfers.unverifiedDailyKobo;
   return minKobo(ours, sender.ownDailyLimitKobo ?? ours);
+}
+
+export function objectToOwnLimit(
+  limitKobo: Kobo,
+  isVerified: boolean,
+  config: Config,
+): Objection | undefined {
+  const ours = dailyTransferLimit({ isVerified, ownDailyLimitKobo: null }, config);
+  if (limitKobo <= ours) return undefined;
+  return {
+    code: 'invalid_input',
+    message: `Your own limit can be at most ours, which is ${formatNairaShort(ours)}.`,
+  };
 }
 
 export function transferAllowanceLeft(sender: Sender, config: Config): Kobo {

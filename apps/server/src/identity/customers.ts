@@ -26,15 +26,38 @@ export async function createCustomer(work: Work, details: NewCustomer): Promise<
       id,
       kycStatus: 'pending',
       pinFailCount: 0,
+      recoveryPinFailCount: 0,
       biometricsEnabled: false,
       referralCode: randomCode(REFERRAL_CODE_LENGTH),
     })
     .onConflict((conflict) => conflict.column('phone').where('deletedAt', 'is', null).doNothing())
     .returningAll()
-    .executeTakeFirstOrThrow(
-      () =>
-        new Refusal('conflict', 'This number already has an account. Sign in instead.', { field: 'phone' }),
-    );
+    .executeTakeFirstOrThrow(phoneTaken);
+}
+
+export function phoneTaken(): Refusal {
+  return new Refusal('conflict', 'This number already has an account. Sign in instead.', { field: 'phone' });
+}
+
+export function findByPhone(db: Db, phone: string): Promise<UserRow | undefined> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where('phone', '=', phone)
+    .where('deletedAt', 'is', null)
+    .executeTakeFirst();
+}
+
+/** Saves the changes, tells the customer's open screens, and answers what they now show. */
+export async function updateCustomer(work: Work, userId: string, changes: Partial<UserRow>): Promise<User> {
+  const user = await work.db
+    .updateTable('users')
+    .set(changes)
+    .where('id', '=', userId)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  customerChanged(work, userId);
+  return presentUser(user, work.now);
 }
 
 export function readCustomer(db: Db, userId: string): Promise<UserRow> {

@@ -1,24 +1,25 @@
 import type { Feature } from '../platform/context.ts';
-import { DONE, route } from '../platform/http/route.ts';
-import { transact } from '../platform/work.ts';
+import { credentialRoutes, readSignInMethods } from './access/credential-routes.ts';
+import { accessSchema } from './access/schema.ts';
+import { sweepChallenges } from './access/send-code.ts';
+import { signInRoutes } from './access/sign-in.ts';
+import { signUpRoutes } from './access/sign-up.ts';
+import { accountRoutes } from './account-routes.ts';
 import { presentUser, readCustomer } from './customers.ts';
-import { withPin } from './pin.ts';
+import { listDevices, signOutElsewhere } from './devices.ts';
 import { identitySchema } from './schema.ts';
-import { endSessions, refreshSession } from './sessions.ts';
 
 export const identity: Feature = {
-  migrations: { '040-identity': identitySchema },
-  routes: [
-    route('GET /v1/me', async ({ db, clock }, { userId }) =>
-      presentUser(await readCustomer(db, userId), clock.now()),
-    ),
-    route('POST /v1/auth/refresh', (context, { body }) => refreshSession(context, body.refreshToken)),
-    route('POST /v1/auth/log-out', async (context, { userId, sessionId }) => {
-      await transact(context, (work) => endSessions(work, userId, { only: sessionId }));
-      return DONE;
-    }),
-    route('POST /v1/pin/check', (context, { userId, sessionId, body }) =>
-      withPin(context, { userId, sessionId, pin: body.pin }, () => DONE),
-    ),
-  ],
+  migrations: { '040-identity': identitySchema, '041-access': accessSchema },
+  routes: [...accountRoutes, ...signUpRoutes, ...signInRoutes, ...credentialRoutes],
+  dueWork: [sweepChallenges],
+  async erase(books, userId) {
+    await signOutElsewhere(books, userId);
+    await books.db.deleteFrom('passkeys').where('userId', '=', userId).execute();
+  },
+  exportData: async ({ db, clock }, userId) => ({
+    profile: presentUser(await readCustomer(db, userId), clock.now()),
+    devices: await listDevices(db, userId),
+    signInMethods: await readSignInMethods(db, userId),
+  }),
 };

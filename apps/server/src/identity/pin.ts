@@ -1,14 +1,13 @@
 import { Refusal } from '@naira/contract';
 import { MINUTE_MS, PIN_LOCK_MS, judgePinAttempt } from '@naira/rules';
 import type { Books } from '../ledger/books.ts';
-import { withBooks } from '../ledger/locking.ts';
 import { notify } from '../operations/notify.ts';
 import type { Context } from '../platform/context.ts';
 import type { SignedInCustomer } from '../platform/http/route.ts';
 import type { Keys } from '../platform/keys.ts';
 import { customerChanged, readCustomer } from './customers.ts';
 import type { UserRow } from './schema.ts';
-import { confirmSession } from './sessions.ts';
+import { withSession } from './sessions.ts';
 
 export type PinHolder = Pick<UserRow, 'id' | 'pinHash' | 'pinFailCount' | 'pinLockedUntil'>;
 
@@ -42,7 +41,10 @@ export function attemptPin(books: Books, user: PinHolder, pin: string): Refusal 
       lockedUntil: verdict.lockedUntil.toISOString(),
     });
   }
-  const { attemptsLeft } = verdict;
+  return wrongPin(verdict.attemptsLeft);
+}
+
+export function wrongPin(attemptsLeft: number): Refusal {
   return new Refusal(
     'wrong_pin',
     `Wrong PIN. ${attemptsLeft} ${attemptsLeft === 1 ? 'try' : 'tries'} left.`,
@@ -56,15 +58,10 @@ export async function withPin<Result>(
   customer: SignedInCustomer & { pin: string; otherWallets?: string[] },
   act: (books: Books, user: UserRow) => Promise<Result> | Result,
 ): Promise<Result> {
-  const result = await withBooks(
-    context,
-    [customer.userId, ...(customer.otherWallets ?? [])],
-    async (books) => {
-      await confirmSession(books.db, customer);
-      const user = await readCustomer(books.db, customer.userId);
-      return attemptPin(books, user, customer.pin) ?? act(books, user);
-    },
-  );
+  const result = await withSession(context, customer, async (books) => {
+    const user = await readCustomer(books.db, customer.userId);
+    return attemptPin(books, user, customer.pin) ?? act(books, user);
+  });
   if (result instanceof Refusal) throw result;
   return result;
 }

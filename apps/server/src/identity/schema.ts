@@ -3,6 +3,7 @@ import type { KycStatus } from '@naira/contract';
 declare module '../platform/database/tables.ts' {
   interface Tables {
     users: UserRow;
+    devices: DeviceRow;
     sessions: SessionRow;
   }
 }
@@ -24,6 +25,10 @@ export interface UserRow {
   pinHash: string | null;
   pinFailCount: number;
   pinLockedUntil: Date | null;
+  /** Wrong PINs given to reset the password. Time never clears it. */
+  recoveryPinFailCount: number;
+  /** When the customer last signed in on a device that we did not know. */
+  newDeviceAt: Date | null;
   biometricsEnabled: boolean;
   referralCode: string;
   referredBy: string | null;
@@ -34,10 +39,20 @@ export interface UserRow {
   createdAt: Date;
 }
 
+/** A device that has passed a code, and can sign in without another. */
+export interface DeviceRow {
+  id: string;
+  userId: string;
+  keyHash: string;
+  name: string;
+  createdAt: Date;
+}
+
 /** One sign-in. Deleting the row ends it at once. */
 export interface SessionRow {
   id: string;
   userId: string;
+  deviceId: string;
   refreshHash: string;
   previousRefreshHash: string | null;
   /** In real time, so that moving the sandbox clock signs nobody out. */
@@ -62,6 +77,8 @@ create table users (
   pin_hash text,
   pin_fail_count integer not null,
   pin_locked_until timestamptz,
+  recovery_pin_fail_count integer not null,
+  new_device_at timestamptz,
   biometrics_enabled boolean not null,
   referral_code text not null unique,
   referred_by uuid references users,
@@ -76,9 +93,19 @@ create unique index one_verified_account_an_identity on users (identity_hash)
   where kyc_status = 'verified' and deleted_at is null;
 create index on users (referred_by, id) where referred_by is not null;
 
+create table devices (
+  id uuid primary key,
+  user_id uuid not null references users,
+  key_hash text not null,
+  name text not null,
+  created_at timestamptz not null,
+  unique (user_id, key_hash)
+);
+
 create table sessions (
   id uuid primary key,
   user_id uuid not null references users,
+  device_id uuid not null unique references devices on delete cascade,
   refresh_hash text not null,
   previous_refresh_hash text,
   expires_at timestamptz not null,

@@ -2,6 +2,8 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Tokens } from '@naira/contract';
 import { DAY_MS, MINUTE_MS, later } from '@naira/rules';
 import { validate as isUuid } from 'uuid';
+import type { Books } from '../ledger/books.ts';
+import { withBooks } from '../ledger/locking.ts';
 import type { Context } from '../platform/context.ts';
 import type { Db } from '../platform/database/tables.ts';
 import { SIGN_INS_TOPIC } from '../platform/http/live-socket.ts';
@@ -9,6 +11,7 @@ import type { SignedInCustomer } from '../platform/http/route.ts';
 import { newId } from '../platform/ids.ts';
 import type { Work } from '../platform/work.ts';
 import { signAccessToken, signedOut } from './access-tokens.ts';
+import type { SessionRow } from './schema.ts';
 
 const ACCESS_LIFETIME_MS = 15 * MINUTE_MS;
 /** A sign-in that is not used for this long ends. */
@@ -16,7 +19,7 @@ const IDLE_LIFETIME_MS = 90 * DAY_MS;
 
 export async function startSession(
   work: Work,
-  userId: string,
+  { userId, deviceId }: Pick<SessionRow, 'userId' | 'deviceId'>,
   accessLifetimeMs = ACCESS_LIFETIME_MS,
 ): Promise<Tokens> {
   const sessionId = newId(work.now);
@@ -26,6 +29,7 @@ export async function startSession(
     .values({
       id: sessionId,
       userId,
+      deviceId,
       refreshHash: hashOf(refreshToken),
       expiresAt: later(new Date(), IDLE_LIFETIME_MS),
       lastUsedAt: work.now,
@@ -68,6 +72,18 @@ export async function confirmSession(db: Db, { userId, sessionId }: SignedInCust
     .executeTakeFirstOrThrow(signedOut);
 }
 
+/** Runs `act` with the wallet locked, unless the sign-in ended while it waited for the lock. */
+export function withSession<Result>(
+  context: Context,
+  customer: SignedInCustomer & { otherWallets?: string[] },
+  act: (books: Books) => Promise<Result> | Result,
+): Promise<Result> {
+  return withBooks(context, [customer.userId, ...(customer.otherWallets ?? [])], async (books) => {
+    await confirmSession(books.db, customer);
+    return act(books);
+  });
+}
+
 /** Ends all of a customer's sign-ins, or `only` one, or all `except` one, and closes their sockets. */
 export async function endSessions(
   work: Work,
@@ -78,9 +94,9 @@ export async function endSessions(
   if (only) ended = ended.where('id', '=', only);
   if (except) ended = ended.where('id', '<>', except);
   await ended.execute();
-  work.changed(userId, [SIGN_INS_TOPIC]);
+  work.changed(userId, ['devices', SIGN_INS_TOPIC]);
 }
 
-function hashOf(token: string): string {
+export function hashOf(token: string): string {
   return hash('sha256', token, 'base64url');
 }

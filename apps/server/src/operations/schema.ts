@@ -11,7 +11,7 @@ declare module '../platform/database/tables.ts' {
 }
 
 export type CaseKind =
-  'stuck_payment' | 'late_success' | 'disputed_success' | 'mismatched_event' | 'suspense';
+  'stuck_payment' | 'late_success' | 'disputed_success' | 'mismatched_event' | 'suspense' | 'recovery';
 
 export interface CaseRow {
   id: string;

@@ -21,6 +21,8 @@ export interface Settings extends StorageSettings {
   publicUrl: string | undefined;
   /** Other origins that serve the web app, such as Expo's development server. */
   webOrigins: string[];
+  /** The Android builds that may use passkeys, each `android:apk-key-hash:…`. */
+  androidOrigins: string[];
   logLevel: string;
 }
 
@@ -42,6 +44,7 @@ export function readSettings(env: Environment, dataDir: string): Settings {
     sandboxKey: secret('SANDBOX_KEY'),
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, '') || undefined,
     webOrigins: commaList(env.WEB_ORIGINS),
+    androidOrigins: commaList(env.ANDROID_ORIGINS),
     logLevel: env.LOG_LEVEL || 'info',
   };
 }

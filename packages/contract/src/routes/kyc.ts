@@ -1,0 +1,112 @@
+import Type, { type Static } from 'typebox';
+import {
+  Closed,
+  Done,
+  Id,
+  Instant,
+  LagosDay,
+  Nullable,
+  OneOf,
+  Page,
+  RequiredText,
+  Text,
+  pageFields,
+} from '../fields.ts';
+import type { RouteTable } from '../route-spec.ts';
+import { User } from './sessions.ts';
+
+export const IdType = OneOf(['bvn', 'nin']);
+export type IdType = Static<typeof IdType>;
+
+const reviewFields = {
+  id: Id,
+  userId: Id,
+  name: Type.String(),
+  phone: Type.String(),
+  isWaiting: Type.Boolean(),
+  createdAt: Instant,
+};
+
+export const KycReview = Closed({
+  ...reviewFields,
+  idType: Nullable(IdType),
+  idLast4: Type.String(),
+  birthDate: Nullable(LagosDay),
+  selfieId: Nullable(Id),
+  /** Why a person must decide, and afterwards why they rejected it. */
+  note: Nullable(Type.String()),
+});
+export type KycReview = Static<typeof KycReview>;
+
+/** A request to restore access to an account, made while signed out. */
+export const IdentityReview = Closed({
+  ...reviewFields,
+  newPhone: Nullable(Type.String()),
+  /** Whether the BVN or NIN given is the account's. Null if either is missing. */
+  idNumberMatches: Nullable(Type.Boolean()),
+  selfieId: Id,
+  /** The selfie with which the account's identity was verified. */
+  verifiedSelfieId: Nullable(Id),
+});
+export type IdentityReview = Static<typeof IdentityReview>;
+
+const Verdict = Closed({ approve: Type.Boolean(), note: RequiredText(500) });
+
+export const kycRoutes = {
+  'POST /v1/kyc': {
+    summary:
+      'Verify identity; the answer is verified, rejected, or pending while staff or the provider decide',
+    access: 'customer',
+    body: Closed({
+      idType: IdType,
+      idNumber: Text(40),
+      birthDate: LagosDay,
+      selfieId: Id,
+      /** Corrections, which are taken until the customer has an account number. */
+      firstName: Type.Optional(Text(100)),
+      lastName: Type.Optional(Text(100)),
+    }),
+    response: User,
+  },
+  'GET /ops/v1/kyc': {
+    summary: 'Identity checks that wait for staff, oldest first',
+    access: 'support',
+    query: Closed(pageFields),
+    response: Page(KycReview),
+  },
+  'GET /ops/v1/kyc/:id': { summary: 'One identity check', access: 'support', response: KycReview },
+  'POST /ops/v1/kyc/:id/decision': {
+    summary: 'Verify the customer, or reject with a note that they will read',
+    access: 'operations',
+    body: Verdict,
+    response: Done,
+  },
+  'POST /ops/v1/customers/:id/kyc-review': {
+    summary: 'Return a verified customer to pending, for review',
+    access: 'operations',
+    body: Closed({ reason: RequiredText(500) }),
+    response: Done,
+  },
+  'GET /ops/v1/selfies/:id': {
+    summary: 'A selfie; each look is logged',
+    access: 'operations',
+    response: { files: ['image/jpeg'] },
+  },
+  'GET /ops/v1/identity-reviews': {
+    summary: 'Requests to restore access that wait for staff, oldest first',
+    access: 'support',
+    query: Closed(pageFields),
+    response: Page(IdentityReview),
+  },
+  'GET /ops/v1/identity-reviews/:id': {
+    summary: 'One request to restore access',
+    access: 'support',
+    response: IdentityReview,
+  },
+  'POST /ops/v1/identity-reviews/:id/decision': {
+    summary: 'Hand the account to the person who asked, or decline',
+    access: 'operations',
+    body: Verdict,
+    response: Done,
+  },
+} satisfies RouteTable;
