@@ -2,9 +2,13 @@ import { checkout } from './checkout/checkout.ts';
 import { alerts } from './features/alerts/alerts.ts';
 import { backOffice } from './features/back-office/back-office.ts';
 import { bills } from './features/bills/bills.ts';
+import { chat } from './features/chat/chat.ts';
 import { config } from './features/config/config.ts';
+import { dataCopy } from './features/data-copy/data-copy.ts';
+import { deletion } from './features/deletion/deletion.ts';
 import { home } from './features/home/home.ts';
 import { loans } from './features/loans/loans.ts';
+import { notifications } from './features/notifications/notifications.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { safeguards } from './features/safeguards/safeguards.ts';
@@ -35,8 +39,12 @@ export const FEATURES: readonly Feature[] = [
   loans,
   backOffice,
   bills,
+  chat,
   config,
+  dataCopy,
+  deletion,
   home,
+  notifications,
   paymentEvents,
   rewards,
   safeguards,

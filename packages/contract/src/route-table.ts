@@ -2,12 +2,16 @@ import { accountRoutes } from './routes/account.ts';
 import { authRoutes } from './routes/auth.ts';
 import { backOfficeRoutes } from './routes/back-office.ts';
 import { billRoutes } from './routes/bills.ts';
+import { chatRoutes } from './routes/chat.ts';
 import { configRoutes } from './routes/config.ts';
+import { dataCopyRoutes } from './routes/data-copy.ts';
+import { deletionRoutes } from './routes/deletion.ts';
 import { homeRoutes } from './routes/home.ts';
 import { kycRoutes } from './routes/kyc.ts';
 import { ledgerRoutes } from './routes/ledger.ts';
 import { loanReviewRoutes } from './routes/loan-reviews.ts';
 import { loanRoutes } from './routes/loans.ts';
+import { notificationRoutes } from './routes/notifications.ts';
 import { rewardRoutes } from './routes/rewards.ts';
 import { sandboxRoutes } from './routes/sandbox.ts';
 import { sessionRoutes } from './routes/sessions.ts';
@@ -23,12 +27,16 @@ export const ROUTES = {
   ...authRoutes,
   ...backOfficeRoutes,
   ...billRoutes,
+  ...chatRoutes,
   ...configRoutes,
+  ...dataCopyRoutes,
+  ...deletionRoutes,
   ...homeRoutes,
   ...kycRoutes,
   ...ledgerRoutes,
   ...loanReviewRoutes,
   ...loanRoutes,
+  ...notificationRoutes,
   ...rewardRoutes,
   ...sandboxRoutes,
   ...sessionRoutes,

@@ -1,7 +1,7 @@
 import type { Config } from './config.ts';
 import { type Kobo, ZERO_KOBO, kobo, minKobo, subtractKobo, sumKobo } from './money.ts';
 
-export const CHARGE_KINDS = ['fee', 'stamp_duty', 'withholding_tax'] as const;
+export const CHARGE_KINDS = ['fee', 'stamp_duty', 'withholding_tax', 'waived'] as const;
 export type ChargeKind = (typeof CHARGE_KINDS)[number];
 
 /** One line that the wallet pays on top of, or out of, a transaction's amount. */
@@ -14,6 +14,7 @@ export const CHARGE_LABELS: Record<ChargeKind, string> = {
   fee: 'Fee',
   stamp_duty: 'Stamp duty',
   withholding_tax: 'Withholding tax',
+  waived: 'Kobo given up',
 };
 
 export function totalCharges(charges: readonly Charge[]): Kobo {

@@ -7,6 +7,8 @@ export * from './bills/bundled-data-plans.ts';
 export * from './bills/catalogue.ts';
 export * from './bills/networks.ts';
 export * from './charges.ts';
+export * from './chat.ts';
+export * from './closing-payout.ts';
 export * from './config.ts';
 export * from './format-money.ts';
 export * from './identity.ts';

@@ -16,6 +16,7 @@ export const SHARED_ACCOUNTS = {
   referral_rewards: 'Referral commissions paid',
   cac_fees: 'CAC filing fees received',
   pos_acquirer: 'Due from the POS acquirer',
+  waived: 'Kobo given up by customers who closed their accounts',
   adjustments: 'Corrections approved by staff',
 } as const;
 

@@ -11,7 +11,13 @@ declare module '../platform/database/tables.ts' {
 }
 
 export type CaseKind =
-  'stuck_payment' | 'late_success' | 'disputed_success' | 'mismatched_event' | 'suspense' | 'recovery';
+  | 'stuck_payment'
+  | 'late_success'
+  | 'disputed_success'
+  | 'mismatched_event'
+  | 'suspense'
+  | 'returned_after_deletion'
+  | 'recovery';
 
 export interface CaseRow {
   id: string;

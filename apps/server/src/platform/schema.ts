@@ -31,6 +31,7 @@ create table files (
   purpose text not null,
   content_type text not null,
   sealed_bytes bytea not null,
+  is_withheld boolean not null default false,
   created_at timestamptz not null
 );
 create index on files (user_id);

@@ -1,6 +1,7 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 
 export const DEFAULT_PAGE = 30;
+const BULK_PAGE = 500;
 
 export interface Page<Item> {
   items: Item[];
@@ -25,4 +26,17 @@ export async function pageOf<Schema, Table extends keyof Schema, Row extends { i
     .execute()) as Row[];
   const page = rows.slice(0, limit);
   return { items: page.map(present), nextCursor: rows.length > limit ? (page.at(-1)?.id ?? null) : null };
+}
+
+/** All of `query`, newest first, holding one page at a time. */
+export async function* everyItem<Schema, Table extends keyof Schema, Row extends { id: string }, Item>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  present: (row: Row) => Item,
+): AsyncGenerator<Item> {
+  let cursor: string | undefined;
+  do {
+    const page = await pageOf(query, { cursor, limit: BULK_PAGE }, present);
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor);
 }

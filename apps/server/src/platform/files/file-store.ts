@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import { notFound } from '../not-found.ts';
 import type { Context } from '../context.ts';
 import type { Db } from '../database/tables.ts';
@@ -11,6 +12,8 @@ declare module '../database/tables.ts' {
       purpose: string;
       contentType: string;
       sealedBytes: Buffer;
+      /** Part of a deleted customer's sealed record, so no ordinary read finds it. */
+      isWithheld: Generated<boolean>;
       createdAt: Date;
     };
   }
@@ -49,7 +52,7 @@ export async function readFile(context: Context, query: FileQuery): Promise<Stor
   const { sealedBytes, ...file } = await context.db
     .selectFrom('files')
     .select(['userId', 'purpose', 'contentType', 'sealedBytes'])
-    .where((where) => where.and(query))
+    .where((where) => where.and({ ...query, isWithheld: false }))
     .executeTakeFirstOrThrow(notFound('file'));
   return { ...file, bytes: context.keys.openBytes(Buffer.from(sealedBytes)) };
 }
@@ -59,6 +62,6 @@ export async function requireFile(db: Db, query: FileQuery): Promise<void> {
   await db
     .selectFrom('files')
     .select('id')
-    .where((where) => where.and(query))
+    .where((where) => where.and({ ...query, isWithheld: false }))
     .executeTakeFirstOrThrow(notFound('file'));
 }

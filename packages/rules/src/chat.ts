@@ -1,0 +1,1 @@
+export const LONGEST_CHAT_MESSAGE = 2000;
