@@ -28,3 +28,4 @@ export * from './savings-interest.ts';
 export * from './savings-plans.ts';
 export * from './transfer-limits.ts';
 export * from './typed-text.ts';
+export * from './payment-text/parse-payment-text.ts';
