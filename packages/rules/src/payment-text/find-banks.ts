@@ -19,6 +19,7 @@ const EVERYDAY_WORDS = new Set(
     ' ',
   ),
 );
+const CONTINUES_A_SENTENCE = /^(to|of|for|the|my|your)$/;
 const MOST_WORDS_IN_A_NAME = 5;
 
 /** The banks named in a lower-case message. The longest name wins, so "First City" is never First Bank. */
@@ -34,7 +35,8 @@ function banksInPhrase(words: string[]): FoundBank[] {
     for (let length = Math.min(MOST_WORDS_IN_A_NAME, words.length - from); length > 0; length -= 1) {
       const spelling = words.slice(from, from + length).join('');
       const code = CODES_BY_SPELLING.get(spelling);
-      if (!code) continue;
+      if (!code || (EVERYDAY_WORDS.has(spelling) && CONTINUES_A_SENTENCE.test(words[from + length] ?? '')))
+        continue;
       found.push({
         code,
         isDoubtful: EVERYDAY_WORDS.has(spelling) && !standsAsBank(words[from - 1], words[from + length]),
@@ -47,6 +49,5 @@ function banksInPhrase(words: string[]): FoundBank[] {
 }
 
 function standsAsBank(before: string | undefined, after: string | undefined): boolean {
-  const isAlone = before === undefined && after === undefined;
-  return isAlone || [before, after].some((word) => /^(\d{3,}|bank|acct?|account)$/.test(word ?? ''));
+  return after === undefined || [before, after].some((word) => /^(\d+|bank|acct?|account)$/.test(word ?? ''));
 }
