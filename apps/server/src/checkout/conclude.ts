@@ -34,9 +34,8 @@ export function concludeAsUnpaid(
   books.amend(payment, { status, nextCheckAt: null, failureReason: storable(reason) });
 }
 
-function refundUnits(books: Books, payment: TransactionRow, undeliveredUnits: number): void {
+function refundUnits(books: Books, payment: TransactionRow, units: number): void {
   const quantity = payment.quantity ?? 1;
-  const units = Math.min(undeliveredUnits, quantity);
   const refundedKobo = kobo((BigInt(payment.amountKobo) * BigInt(units)) / BigInt(quantity));
   books.amend(payment, { refundedKobo });
   creditWallet(books, 'provider_float', {

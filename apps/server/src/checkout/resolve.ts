@@ -5,6 +5,7 @@ import { anyOf } from '../platform/database/tables.ts';
 import { notFound } from '../platform/not-found.ts';
 import type { Outcome } from '../providers/payments-provider.ts';
 import { concludeAsPaid, concludeAsUnpaid } from './conclude.ts';
+import { withUnitsCounted } from './count-units.ts';
 import { addStep, closeOpenQuestion, keepChecking, reportLateSuccess } from './follow-up.ts';
 import { type ReportSource, judgeReport } from './judge-report.ts';
 
@@ -38,8 +39,9 @@ export async function applyReport(
   books: Books,
   payment: TransactionRow,
   source: ReportSource,
-  outcome: Outcome,
+  reported: Outcome,
 ): Promise<void> {
+  const outcome = withUnitsCounted(payment, reported);
   if (payment.status === 'pending' && source === 'reply') addStep(books, payment, 'sent');
   if (source === 'recheck' || (source === 'requery' && payment.status === 'pending'))
     addStep(books, payment, 'checked');

@@ -28,7 +28,7 @@ export function searchMatcher(text: string): (row: Searched) => boolean {
   const words = folded.split(/\s+/).map(termMatcher);
   return (row) => {
     const searchable = searchableOf(row);
-    return whole(searchable) || words.every((matches) => matches(searchable));
+    return whole({ ...searchable, words: '' }) || words.every((matches) => matches(searchable));
   };
 }
 
