@@ -7,6 +7,7 @@ import { SheetHost } from '../ui/sheet-host';
 import { Features, Slot, screensOf } from './contributions';
 import type { Stage } from './feature';
 import { TABS, linkingFor } from './linking';
+import { ScreenBoundary } from './screen-boundary';
 import { Tabs } from './tabs';
 
 const Stack = createNativeStackNavigator();
@@ -33,6 +34,7 @@ export function StageNavigator({ stage }: { stage: Stage }): ReactNode {
         <Stack.Navigator
           initialRouteName={isMain ? TABS : screens.find((screen) => screen.isEntry?.(user, stage))?.name}
           screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         >
           {isMain && <Stack.Screen name={TABS} component={Tabs} />}
           {screens.map(

@@ -3,6 +3,7 @@ import { type ReactNode, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, Text, useColors } from '../ui';
 import { Features, screensOf, useBadgeCount } from './contributions';
+import { ScreenBoundary } from './screen-boundary';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 62;
@@ -16,6 +17,7 @@ export function Tabs(): ReactNode {
     .sort((one, other) => one.order - other.order);
   return (
     <Tab.Navigator
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -13,6 +13,7 @@ export { useSettled } from './forms/use-settled';
 export { Avatar, Icon, IconTile, type IconType } from './icon';
 export { InfiniteList } from './infinite-list';
 export { Divider, Row, Stack } from './layout';
+export { LegendList } from './legend-list';
 export { Money } from './money';
 export { NameLookup } from './name-lookup';
 export { PhotoField, Picture, usePhotoPicker } from './photos';

@@ -1,9 +1,9 @@
-import { LegendList } from '@legendapp/list/react-native';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Pages, refreshEverything } from '../api';
 import { Button } from './button';
 import { Stack } from './layout';
+import { LegendList } from './legend-list';
 import { QueryView } from './states';
 import { Text } from './text';
 import { RADIUS, SPACE, useColors } from './theme';
