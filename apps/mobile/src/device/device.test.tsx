@@ -14,8 +14,6 @@ import { files, keychain } from '../testing/phone-storage';
 import { Button, DateField, usePhotoPicker } from '../ui';
 import { SheetHost } from '../ui/sheet-host';
 
-jest.mock('@react-native-community/datetimepicker', () => () => null);
-
 function renderAlone(children: ReactNode) {
   render(
     <SafeAreaProvider>

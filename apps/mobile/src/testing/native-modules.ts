@@ -10,6 +10,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('react-native-image-crop-picker', () => ({ openCamera: jest.fn(), openPicker: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('react-native-passkeys', () => ({ isSupported: () => false }));
 jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn(async () => 'picture') }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));

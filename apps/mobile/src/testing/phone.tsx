@@ -1,7 +1,7 @@
 import { afterEach, jest } from '@jest/globals';
 import type { User } from '@naira/contract';
 import NetInfo from '@react-native-community/netinfo';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { forgetSignIn, signIn } from '../api';
 import { App } from '../root';
@@ -13,8 +13,8 @@ jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 });
 
-afterEach(async () => {
-  screen.unmount();
+afterEach(() => {
+  cleanup();
   forgetSignIn();
 });
 
