@@ -1,6 +1,7 @@
 import { checkout } from './checkout';
 import { bills } from './features/bills';
 import { home } from './features/home';
+import { loans } from './features/loans';
 import { lock } from './features/lock';
 import { rewards } from './features/rewards';
 import { send } from './features/send';
@@ -9,4 +10,14 @@ import { transactions } from './features/transactions';
 import type { Feature } from './navigation';
 
 /** Every feature of the app. Where several draw in one slot, they appear in this order. */
-export const FEATURES: readonly Feature[] = [checkout, home, lock, send, bills, transactions, rewards, vault];
+export const FEATURES: readonly Feature[] = [
+  checkout,
+  home,
+  lock,
+  send,
+  bills,
+  transactions,
+  rewards,
+  vault,
+  loans,
+];

@@ -1,8 +1,7 @@
-import type { Transaction } from '@naira/contract';
 import { SECOND_MS } from '@naira/rules';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { Button, Notice, toastError } from '../ui';
-import type { Payment } from './payment';
+import type { Payment, PaymentResponse } from './payment';
 import { lookUpPayment } from './submit';
 import { dropUnconfirmed } from './unconfirmed';
 
@@ -10,7 +9,7 @@ const LOOK_AGAIN_MS = 4 * SECOND_MS;
 
 interface InDoubtProps {
   payment: Payment;
-  onFound: (transaction: Transaction) => void;
+  onFound: (response: PaymentResponse) => void;
   onSubmitAgain: () => void;
   onDropped: () => void;
 }
@@ -18,7 +17,7 @@ interface InDoubtProps {
 /** After a lost reply: keeps looking the reference up, and never calls the payment failed. */
 export function InDoubt({ payment, onFound, onSubmitAgain, onDropped }: InDoubtProps): ReactNode {
   const [finding, setFinding] = useState<'notFound' | 'unreachable'>();
-  const report = useEffectEvent((found: Transaction | 'notFound' | 'unreachable') =>
+  const report = useEffectEvent((found: PaymentResponse | 'notFound' | 'unreachable') =>
     typeof found === 'string' ? setFinding(found) : onFound(found),
   );
 

@@ -10,6 +10,9 @@ export type Outcome =
 
 const send = api as (name: RouteName, request: AnyRequest) => Promise<PaymentResponse>;
 
+/** Where to find the result of a request that has a reference but makes no transaction. */
+const LISTS_BY_ROUTE: Partial<Record<RouteName, 'GET /v1/loans'>> = { 'POST /v1/loans': 'GET /v1/loans' };
+
 /** Stores the payment, sends it, and forgets it only once the result is certain. */
 export async function submitPayment(payment: Payment, pin: string): Promise<Outcome> {
   const { route, params, body, reference } = payment;
@@ -31,14 +34,13 @@ export async function submitPayment(payment: Payment, pin: string): Promise<Outc
 }
 
 /** Not found is not failure: the request may yet arrive, so the payment stays unconfirmed. */
-export async function lookUpPayment(payment: Payment): Promise<Transaction | 'notFound' | 'unreachable'> {
-  const page = await api('GET /v1/transactions', { query: { reference: payment.reference } }).catch(
-    () => undefined,
-  );
+export async function lookUpPayment(payment: Payment): Promise<PaymentResponse | 'notFound' | 'unreachable'> {
+  const list = LISTS_BY_ROUTE[payment.route] ?? 'GET /v1/transactions';
+  const page = await api(list, { query: { reference: payment.reference } }).catch(() => undefined);
   if (!page) return 'unreachable';
-  const [transaction] = page.items;
-  if (transaction) settle(payment);
-  return transaction ?? 'notFound';
+  const [result] = page.items;
+  if (result) settle(payment);
+  return result ?? 'notFound';
 }
 
 function settle(payment: Payment): void {

@@ -60,6 +60,8 @@ export const loanReviewRoutes = {
         OneOf(['awaiting_guarantors', 'under_review', 'disbursed', 'overdue', 'repaid', 'declined']),
       ),
       userId: Type.Optional(Id),
+      /** Only loans that this customer accepted to guarantee. */
+      guarantorId: Type.Optional(Id),
       ...pageFields,
     }),
     response: Page(StaffLoan),
@@ -78,6 +80,6 @@ export const loanReviewRoutes = {
     summary: 'Approve and pay out a loan, or decline it. The borrower reads the note of a decline',
     access: 'operations',
     body: Closed({ approve: Type.Boolean(), note: RequiredText(500) }),
-    response: Loan,
+    response: Closed({ ...Loan.properties, approvalId: Nullable(Id) }),
   },
 } satisfies RouteTable;

@@ -136,7 +136,11 @@ export const loanRoutes = {
   'GET /v1/loans': {
     summary: "The customer's loans and applications, newest first",
     access: 'customer',
-    query: Closed({ stage: Type.Optional(OneOf(['open', 'closed'])), ...pageFields }),
+    query: Closed({
+      stage: Type.Optional(OneOf(['open', 'closed'])),
+      reference: Type.Optional(Id),
+      ...pageFields,
+    }),
     response: Page(Loan),
   },
   'GET /v1/loans/:id': { summary: 'One loan', access: 'customer', response: Loan },

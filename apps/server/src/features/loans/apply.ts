@@ -1,4 +1,4 @@
-import { type BodyOf, Refusal } from '@naira/contract';
+import { type BodyOf, LARGEST_PAGE, Refusal } from '@naira/contract';
 import {
   DAY_MS,
   GUARANTOR_WINDOW_HOURS,
@@ -22,7 +22,7 @@ import type { SignedInCustomer } from '../../platform/http/route.ts';
 import { firstIdAt, newId } from '../../platform/ids.ts';
 import { borrowingPowerOf } from './eligibility.ts';
 import { findGuarantors } from './find-guarantors.ts';
-import { answersDueAt, loanChanged } from './loan-rows.ts';
+import { answersDueAt, loanChanged, readOpenLoans } from './loan-rows.ts';
 import { tellGuarantors } from './notices.ts';
 import type { LoanRow } from './schema.ts';
 
@@ -31,6 +31,8 @@ type Identity = Pick<LoanRow, 'userId' | 'reference' | 'fingerprint'>;
 
 /** Each one texts its guarantors, so applying and cancelling must not become a way to pester someone. */
 const MOST_APPLICATIONS_A_DAY = 20;
+/** So that one page holds all that a customer owes. */
+const MOST_OPEN_LOANS = LARGEST_PAGE;
 
 /** Repeating it is safe: the same reference and details answer the first loan, and cost no PIN attempt. */
 export async function applyForLoan(
@@ -86,6 +88,8 @@ async function agreeTerms(books: Books, user: UserRow, application: Application)
 }
 
 async function requireFewApplications({ db, now }: Books, userId: string): Promise<void> {
+  if ((await readOpenLoans(db, [userId])).length >= MOST_OPEN_LOANS)
+    throw new Refusal('limit_exceeded', `You can have ${MOST_OPEN_LOANS} loans at once. Repay one first.`);
   const recent = await db
     .selectFrom('loans')
     .select('id')

@@ -30,6 +30,7 @@ export const customerRoutes: Route[] = [
   ),
   route('GET /v1/loans', async (context, { userId, query }) => {
     let loans = context.db.selectFrom('loans').selectAll().where('userId', '=', userId);
+    if (query.reference) loans = loans.where('reference', '=', query.reference);
     if (query.stage) loans = loans.where('status', query.stage === 'open' ? 'in' : 'not in', OPEN);
     const page = await pageOf(loans, query, (row) => row);
     return { ...page, items: await presentLoans(context, page.items) };

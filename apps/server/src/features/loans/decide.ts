@@ -54,12 +54,13 @@ export const disbursal: GuardedAction<{ loanId: string }> = {
   },
 };
 
+/** Answers the id of the second approval that a payout now waits for, if it needs one. */
 export async function decideLoan(
   context: Context,
   staff: StaffMember,
   id: string,
   { approve, note }: BodyOf<'POST /ops/v1/loans/:id/decision'>,
-): Promise<void> {
+): Promise<string | null> {
   const application = await readLoan(context.db, { id });
   const { userId } = application;
   const theLoan = `a loan of ${formatNaira(application.amountKobo)}`;
@@ -68,14 +69,14 @@ export async function decideLoan(
   if (approve) {
     // So that nobody is asked to second a payout that would be refused.
     await requirePayable({ context, db: context.db, now: context.clock.now() }, application);
-    await propose(context, staff, disbursal, {
+    const approvalId = await propose(context, staff, disbursal, {
       ...entry,
       summary: `Pay out ${theLoan}`,
       payload: { loanId: id },
     });
     context.live.publish(userId, ['loans']);
     context.live.publish(STAFF, [LOANS_QUEUE]);
-    return;
+    return approvalId;
   }
   await withBooks(context, [userId], async (books) => {
     const loan = await readLoan(books.db, { id });
@@ -83,6 +84,7 @@ export async function decideLoan(
     await endApplication(books, loan, 'staff', entry.reason);
     logStaffAction(books, staff, { ...entry, action: `Declined ${theLoan}` });
   });
+  return null;
 }
 
 /** Checks an application again, as things stand now. */

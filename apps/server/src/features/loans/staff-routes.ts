@@ -10,13 +10,21 @@ export const staffRoutes: Route[] = [
     let loans = context.db.selectFrom('loans').selectAll();
     if (query.status) loans = loans.where('status', '=', query.status);
     if (query.userId) loans = loans.where('userId', '=', query.userId);
+    if (query.guarantorId) {
+      const guaranteed = context.db
+        .selectFrom('guarantorRequests')
+        .select('loanId')
+        .where('guarantorId', '=', query.guarantorId)
+        .where('status', '=', 'accepted');
+      loans = loans.where('id', 'in', guaranteed);
+    }
     const page = await pageOf(loans, query, (row) => row, { oldestFirst: query.status !== undefined });
     return { ...page, items: await presentLoans(context, page.items) };
   }),
   route('GET /ops/v1/loans/arrears', async (context) => ({ bands: await arrearsByAge(context) })),
   route('GET /ops/v1/loans/:id', (context, { params }) => reviewLoan(context, params.id)),
   route('POST /ops/v1/loans/:id/decision', async (context, { staff, params, body }) => {
-    await decideLoan(context, staff, params.id, body);
-    return presentLoan(context, await readLoan(context.db, { id: params.id }));
+    const approvalId = await decideLoan(context, staff, params.id, body);
+    return { ...(await presentLoan(context, await readLoan(context.db, { id: params.id }))), approvalId };
   }),
 ];
