@@ -1,8 +1,10 @@
 import { checkout } from './checkout';
 import { bills } from './features/bills';
 import { home } from './features/home';
+import { identity } from './features/identity';
 import { loans } from './features/loans';
 import { lock } from './features/lock';
+import { me } from './features/me';
 import { rewards } from './features/rewards';
 import { send } from './features/send';
 import { vault } from './features/vault';
@@ -14,6 +16,8 @@ export const FEATURES: readonly Feature[] = [
   checkout,
   home,
   lock,
+  identity,
+  me,
   send,
   bills,
   transactions,

@@ -1,6 +1,6 @@
 import * as SecureStore from 'expo-secure-store';
 
-export type SecretName = 'tokens' | 'storage-key' | 'pin-check';
+export type SecretName = 'tokens' | 'storage-key' | 'pin-check' | 'device-key';
 
 const THIS_DEVICE_ONLY = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 

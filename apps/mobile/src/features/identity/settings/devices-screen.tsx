@@ -1,0 +1,59 @@
+import type { KnownDevice } from '@naira/contract';
+import { formatDay, formatMoment } from '@naira/rules';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { change, useApi } from '../../../api';
+import { Button, Card, ListRow, QueryView, Screen, StatusBadge, Text, toast, useConfirm } from '../../../ui';
+
+export function DevicesScreen(): ReactNode {
+  return (
+    <Screen title="Devices" canRefresh>
+      <Text color="secondary">If you don't know one of these, sign it out and change your password.</Text>
+      <QueryView query={useApi('GET /v1/devices')}>
+        {({ items }) => (
+          <Card isList>
+            {items.map((device) => (
+              <DeviceRow key={device.id} {...device} />
+            ))}
+          </Card>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function DeviceRow({ id, name, isCurrent, lastUsedAt, createdAt }: KnownDevice): ReactNode {
+  const confirm = useConfirm();
+  const action = lastUsedAt ? 'Sign out' : 'Forget';
+  const lastSeen = lastUsedAt ? `Last used ${formatMoment(lastUsedAt)}` : 'Logged out';
+
+  async function remove(): Promise<void> {
+    const message = 'It will need your password or passkey, and a code, to sign in again.';
+    if (!(await confirm({ title: `${action} ${name}?`, message, action, isDanger: true }))) return;
+    await change('DELETE /v1/devices/:id', { params: { id } });
+    toast('Device removed');
+  }
+
+  return (
+    <ListRow
+      icon={Smartphone}
+      tone={isCurrent ? 'success' : 'neutral'}
+      title={name}
+      subtitle={isCurrent ? `Since ${formatDay(createdAt)}` : lastSeen}
+      trailing={
+        isCurrent ? (
+          <StatusBadge label="This device" tone="success" />
+        ) : (
+          <Button
+            label={action}
+            spokenLabel={`${action} ${name}`}
+            variant="danger"
+            isSmall
+            needsNetwork
+            onPress={remove}
+          />
+        )
+      }
+    />
+  );
+}
