@@ -4,7 +4,19 @@ const TESTS = '\\.test\\.tsx?$|/testing/';
 /** Lowest first. A layer may import only the layers before it. */
 const LAYERS = ['platform', 'providers', 'ledger', 'operations', 'identity', 'checkout', 'features'];
 
+const APP = '^apps/mobile/src';
+const APP_LAYERS = ['device', 'state', 'api', 'ui', 'navigation', 'checkout', 'features'];
+
 const forbid = (name, from, to) => ({ name, severity: 'error', from, to });
+
+const layered = (root, layers) =>
+  layers.map((layer, index) =>
+    forbid(
+      `${layer}-imports-downwards`,
+      { path: `${root}/${layer}/`, pathNot: TESTS },
+      { path: `${root}/`, pathNot: `${root}/(${layers.slice(0, index + 1).join('|')})/` },
+    ),
+  );
 
 module.exports = {
   forbidden: [
@@ -17,13 +29,8 @@ module.exports = {
       { path: '^(apps/[^/]+/src/features)/([^/]+)/', pathNot: TESTS },
       { path: '^$1/[^/]+/', pathNot: '^$1/$2/' },
     ),
-    ...LAYERS.map((layer, index) =>
-      forbid(
-        `${layer}-imports-downwards`,
-        { path: `${SERVER}/${layer}/`, pathNot: TESTS },
-        { path: `${SERVER}/`, pathNot: `${SERVER}/(${LAYERS.slice(0, index + 1).join('|')})/` },
-      ),
-    ),
+    ...layered(SERVER, LAYERS),
+    ...layered(APP, APP_LAYERS),
     forbid(
       'tests-stay-out-of-the-product',
       { path: '^(apps|packages)/[^/]+/src', pathNot: TESTS },

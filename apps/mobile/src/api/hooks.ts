@@ -57,7 +57,7 @@ export function useApi<Name extends RouteName>(
 ): UseQueryResult<ResponseOf<Name>> {
   return useQuery({
     queryKey: keyOf(name, request),
-    queryFn: () => read<ResponseOf<Name>>(name, request as AnyRequest),
+    queryFn: () => read<ResponseOf<Name>>(name, request),
     ...settingsOf(name, options),
   });
 }
@@ -99,7 +99,7 @@ export function useApiPages<Name extends PagedRouteName>(
 export function useApiMutation<Name extends RouteName>(
   name: Name,
 ): UseMutationResult<ResponseOf<Name>, Error, RequestOf<Name>> {
-  return useMutation({ mutationFn: (request) => write<ResponseOf<Name>>(name, request as AnyRequest) });
+  return useMutation({ mutationFn: (request) => write<ResponseOf<Name>>(name, request) });
 }
 
 /** Stores an answer that is already known, so that the screen which reads it opens without waiting. */

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 
 export interface DayPickerProps {
   label: string;
-  value: Day | '';
+  /** Empty while nothing is chosen. */
+  value: Day;
   /** Where the calendar opens while nothing is chosen. */
   opensAt: Day;
   min?: Day;

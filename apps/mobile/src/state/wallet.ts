@@ -9,7 +9,7 @@ export const walletState = storedState<{ wallet: Wallet | null; isBalanceHidden:
 
 /** The last known wallet, kept live while online. Null only until the first answer after signing in. */
 export function useWallet(): Wallet | null {
-  return useSnapshot(walletState).wallet as Wallet | null;
+  return useSnapshot(walletState).wallet;
 }
 
 export function useIsBalanceHidden(): boolean {

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { type TextStyle, useColorScheme } from 'react-native';
+import { Platform, type TextStyle, useColorScheme } from 'react-native';
 
 export const LIGHT = {
   page: '#F5F6F3',
@@ -84,7 +84,9 @@ export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 52;
 export const COLUMN_WIDTH = 480;
 
-export const FONTS = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold' };
+/** What a browser draws with until Inter arrives. */
+const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+export const FONTS = { regular: `Inter_400Regular${FALLBACK}`, semibold: `Inter_600SemiBold${FALLBACK}` };
 
 export const TYPE = {
   display: { fontFamily: FONTS.semibold, fontSize: 34, lineHeight: 42, letterSpacing: -0.6 },
