@@ -70,7 +70,7 @@ export function useForm<Typed extends FieldValues, Shape extends Record<keyof Ty
   const [error, setFormError] = useState<string>();
 
   const errorAt = (name: string, among = errors): string | undefined =>
-    get<FieldError | undefined>(among, name)?.message;
+    get<object, FieldError | undefined>(among, name)?.message;
   const setError = (name: Path<Typed>, message: string): void => form.setError(name, { message });
   const set: Form<Typed, unknown>['set'] = (name, value) => {
     form.setValue(name, value, { shouldDirty: true });
@@ -98,7 +98,7 @@ export function useForm<Typed extends FieldValues, Shape extends Record<keyof Ty
     check: (...names) => form.trigger(names),
     reset: (next) => form.reset(next),
     field: (name) => ({
-      value: get<never>(values, name),
+      value: get<object, never>(values, name),
       error: errorAt(name),
       onChange: (value) => set(name, value),
       // Passing through an empty field is no mistake yet.
