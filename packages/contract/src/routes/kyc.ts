@@ -92,12 +92,6 @@ export const kycRoutes = {
     access: 'operations',
     response: { files: ['image/jpeg'] },
   },
-  'GET /ops/v1/identity-reviews': {
-    summary: 'Requests to restore access that wait for staff, oldest first',
-    access: 'support',
-    query: Closed(pageFields),
-    response: Page(IdentityReview),
-  },
   'GET /ops/v1/identity-reviews/:id': {
     summary: 'One request to restore access',
     access: 'support',

@@ -1,34 +1,26 @@
 import type { IdentityReview } from '@naira/contract';
 import { fullName } from '@naira/rules';
-import type { SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
 import { closeCase } from '../../operations/cases.ts';
 import { notify } from '../../operations/notify.ts';
-import { queueChanged } from '../../operations/queues.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
-import { pageOf } from '../../platform/database/paging.ts';
-import type { Db, Tables } from '../../platform/database/tables.ts';
+import type { Db } from '../../platform/database/tables.ts';
 import { DONE, route } from '../../platform/http/route.ts';
+import { STAFF } from '../../platform/live.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { requireOpen } from '../access/sign-in.ts';
 import { readCustomer, updateCustomer } from '../customers.ts';
 import { signOutElsewhere } from '../devices.ts';
 import { alreadyDecided } from '../kyc/checks.ts';
 import type { UserRow } from '../schema.ts';
-import { requireUnusedPhone, reviewsQueue } from './request-review.ts';
+import { requireUnusedPhone } from './request-review.ts';
 import type { IdentityReviewRow } from './schema.ts';
 
 type NamedReview = IdentityReviewRow &
   Pick<UserRow, 'firstName' | 'lastName' | 'phone'> & { verifiedSelfieId: string | null };
 
 export const decideReviewRoutes = [
-  route('GET /ops/v1/identity-reviews', ({ db }, { query }) =>
-    pageOf(namedReviews(db).where('decidedAt', 'is', null), query, present, {
-      idColumn: 'identityReviews.id',
-      oldestFirst: true,
-    }),
-  ),
   route('GET /ops/v1/identity-reviews/:id', async ({ db }, { params }) =>
     present(await readReview(db, params.id)),
   ),
@@ -71,7 +63,7 @@ export async function closeReviews(
     .returning('id')
     .execute();
   for (const { id } of closed) await closeCase(books, { kind: 'recovery', subject: id }, resolution, staffId);
-  queueChanged(books, reviewsQueue.name);
+  books.changed(STAFF, ['identity-reviews']);
   return closed.length;
 }
 
@@ -119,7 +111,7 @@ function tellOfDecline(books: Books, { userId, newPhone, phone }: NamedReview): 
   });
 }
 
-function namedReviews(db: Db): SelectQueryBuilder<Tables, 'identityReviews' | 'users', NamedReview> {
+function readReview(db: Db, id: string): Promise<NamedReview> {
   return db
     .selectFrom('identityReviews')
     .innerJoin('users', 'users.id', 'identityReviews.userId')
@@ -134,11 +126,7 @@ function namedReviews(db: Db): SelectQueryBuilder<Tables, 'identityReviews' | 'u
         .orderBy('kycChecks.id', 'desc')
         .limit(1)
         .as('verifiedSelfieId'),
-    );
-}
-
-function readReview(db: Db, id: string): Promise<NamedReview> {
-  return namedReviews(db)
+    )
     .where('identityReviews.id', '=', id)
     .executeTakeFirstOrThrow(notFound('identity review'));
 }

@@ -1,13 +1,12 @@
 import type { Feature } from '../../platform/context.ts';
 import { closeReviews, decideReviewRoutes } from './decide-review.ts';
-import { requestReviewRoutes, reviewsQueue } from './request-review.ts';
+import { requestReviewRoutes } from './request-review.ts';
 import { resetRoutes } from './resets.ts';
 import { recoverySchema } from './schema.ts';
 
 export const recovery: Feature = {
   migrations: { '043-recovery': recoverySchema },
   routes: [...resetRoutes, ...requestReviewRoutes, ...decideReviewRoutes],
-  queues: [reviewsQueue],
   async erase(books, userId) {
     await closeReviews(books, { userId }, 'The account was deleted.');
     await books.db.deleteFrom('identityReviews').where('userId', '=', userId).execute();

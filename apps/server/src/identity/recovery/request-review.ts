@@ -1,7 +1,6 @@
 import { Refusal } from '@naira/contract';
 import { DAY_MS } from '@naira/rules';
 import { openCase } from '../../operations/cases.ts';
-import { type StaffQueue, queueChanged } from '../../operations/queues.ts';
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { cleanPhoto } from '../../platform/files/clean-photo.ts';
@@ -22,11 +21,6 @@ import type { IdentityReviewRow } from './schema.ts';
 const REVIEWS = { what: 'identity reviews', most: 5, windowMs: DAY_MS };
 
 type Request = Pick<IdentityReviewRow, 'newPhone' | 'passwordHash' | 'idNumberMatches'>;
-
-export const reviewsQueue: StaffQueue = {
-  name: 'identity-reviews',
-  waiting: (db) => db.selectFrom('identityReviews').select('id').where('decidedAt', 'is', null),
-};
 
 export const requestReviewRoutes = [
   route('POST /v1/auth/identity-review', async (context, { body }) => {
@@ -75,7 +69,6 @@ export const requestReviewRoutes = [
         userId,
         summary: 'Someone who cannot sign in asks for an identity review.',
       });
-      queueChanged(work, reviewsQueue.name);
       securityAlert(
         work,
         userId,

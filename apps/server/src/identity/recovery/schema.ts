@@ -29,5 +29,4 @@ create table identity_reviews (
   created_at timestamptz not null
 );
 create index on identity_reviews (user_id);
-create index on identity_reviews (id) where decided_at is null;
 `;
