@@ -16,6 +16,10 @@ export interface StaffRow {
   sealedAuthenticatorKey: string | null;
   /** The time step of the last code accepted, so that none works twice. Null until enrolment is complete. */
   lastCodeStep: number | null;
+  /** Set while a setup code can be used. `setupHolders` are the two administrators who each see half of it. */
+  setupExpiresAt: Date | null;
+  sealedSetupCode: string | null;
+  setupHolders: string[] | null;
   disabledAt: Date | null;
   createdAt: Date;
 }
@@ -29,6 +33,9 @@ create table staff (
   password_hash text,
   sealed_authenticator_key text,
   last_code_step bigint,
+  setup_expires_at timestamptz,
+  sealed_setup_code text,
+  setup_holders uuid[],
   disabled_at timestamptz,
   created_at timestamptz not null
 );

@@ -1,28 +1,24 @@
 import { type BodyOf, Refusal, type ResponseOf } from '@naira/contract';
-import { MINUTE_MS, plainText } from '@naira/rules';
+import { MINUTE_MS } from '@naira/rules';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import { forgetAttempts, spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import { transact } from '../../platform/work.ts';
 import { passwordMatches } from '../passwords.ts';
 import { beginEnrolment, spendCode } from './authenticator.ts';
+import { findMember, staffEmail } from './members.ts';
 import { startStaffSession } from './staff-sessions.ts';
 
 /** Passwords and codes share it, and only a complete sign-in clears it. */
-const SIGN_INS = { what: 'staff sign-in attempts', most: 10, windowMs: 15 * MINUTE_MS };
+export const SIGN_INS = { what: 'staff sign-in attempts', most: 10, windowMs: 15 * MINUTE_MS };
 
 export async function signInStaff(
   context: Context,
   { password, code, enrol, ...typed }: BodyOf<'POST /ops/v1/auth/sign-in'>,
 ): Promise<ResponseOf<'POST /ops/v1/auth/sign-in'>> {
-  const email = plainText(typed.email).toLowerCase();
+  const email = staffEmail(typed.email);
   await spendAttempt(context, SIGN_INS, email);
-  const member = await context.db
-    .selectFrom('staff')
-    .selectAll()
-    .where('email', '=', email)
-    .where('disabledAt', 'is', null)
-    .executeTakeFirst();
+  const member = await findMember(context.db, email);
   if (!(await passwordMatches(member?.passwordHash, password)) || !member) {
     throw new Refusal('wrong_credentials', 'That email or password is wrong.');
   }

@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@naira/rules';
 import type { Db } from '../../platform/database/tables.ts';
+import { SIGN_INS_TOPIC } from '../../platform/http/live-socket.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
+import { STAFF } from '../../platform/live.ts';
 import type { Work } from '../../platform/work.ts';
 import { signAccessToken, signedOut } from '../access-tokens.ts';
 
@@ -22,4 +24,10 @@ export function readStaffSession(db: Db, sessionId: string): Promise<StaffMember
     .where('staffSessions.id', '=', sessionId)
     .where('disabledAt', 'is', null)
     .executeTakeFirstOrThrow(signedOut);
+}
+
+export async function endStaffSessions(work: Work, staffId: string, keptSessionId?: string): Promise<void> {
+  const sessions = work.db.deleteFrom('staffSessions').where('staffId', '=', staffId);
+  await (keptSessionId ? sessions.where('id', '<>', keptSessionId) : sessions).execute();
+  work.changed(STAFF, [SIGN_INS_TOPIC]);
 }
