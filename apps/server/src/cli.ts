@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { fileURLToPath } from 'node:url';
 import { Command, InvalidArgumentError, Option } from 'commander';
+import { createAdministrators, resetStaff } from './commands/administrators.ts';
 import { audit } from './commands/audit.ts';
 import { type ServeOptions, serve } from './commands/serve.ts';
 import { StartupError } from './platform/startup-error.ts';
@@ -31,6 +32,23 @@ program
   .description('check the books; the exit status is 0 only if they are sound')
   .addOption(dataDir)
   .action((options: { dataDir: string }) => audit(options.dataDir));
+
+program
+  .command('create-admins')
+  .description('create the first two administrators, and print their setup codes')
+  .argument('<first>', 'written as "Name <email>"')
+  .argument('<second>', 'another person, who will approve what the first asks for')
+  .addOption(dataDir)
+  .action((first: string, second: string, options: { dataDir: string }) =>
+    createAdministrators([first, second], options.dataDir),
+  );
+
+program
+  .command('reset-staff')
+  .description("replace a member of staff's password and authenticator with a setup code")
+  .argument('<email>')
+  .addOption(dataDir)
+  .action((email: string, options: { dataDir: string }) => resetStaff(email, options.dataDir));
 
 try {
   await program.parseAsync();

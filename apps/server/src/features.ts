@@ -2,14 +2,18 @@ import { checkout } from './checkout/checkout.ts';
 import { alerts } from './features/alerts/alerts.ts';
 import { backOffice } from './features/back-office/back-office.ts';
 import { bills } from './features/bills/bills.ts';
+import { cases } from './features/cases/cases.ts';
 import { chat } from './features/chat/chat.ts';
+import { configEditor } from './features/config-editor/config-editor.ts';
 import { config } from './features/config/config.ts';
+import { customerDesk } from './features/customer-desk/customer-desk.ts';
 import { dataCopy } from './features/data-copy/data-copy.ts';
 import { deletion } from './features/deletion/deletion.ts';
 import { home } from './features/home/home.ts';
 import { loans } from './features/loans/loans.ts';
 import { notifications } from './features/notifications/notifications.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
+import { reports } from './features/reports/reports.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { safeguards } from './features/safeguards/safeguards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
@@ -40,12 +44,16 @@ export const FEATURES: readonly Feature[] = [
   backOffice,
   bills,
   chat,
+  cases,
   config,
   dataCopy,
   deletion,
+  customerDesk,
+  configEditor,
   home,
   notifications,
   paymentEvents,
+  reports,
   rewards,
   safeguards,
   sandbox,

@@ -2,8 +2,11 @@ import { accountRoutes } from './routes/account.ts';
 import { authRoutes } from './routes/auth.ts';
 import { backOfficeRoutes } from './routes/back-office.ts';
 import { billRoutes } from './routes/bills.ts';
+import { caseRoutes } from './routes/cases.ts';
 import { chatRoutes } from './routes/chat.ts';
+import { configEditorRoutes } from './routes/config-editor.ts';
 import { configRoutes } from './routes/config.ts';
+import { customerDeskRoutes } from './routes/customer-desk.ts';
 import { dataCopyRoutes } from './routes/data-copy.ts';
 import { deletionRoutes } from './routes/deletion.ts';
 import { homeRoutes } from './routes/home.ts';
@@ -12,6 +15,7 @@ import { ledgerRoutes } from './routes/ledger.ts';
 import { loanReviewRoutes } from './routes/loan-reviews.ts';
 import { loanRoutes } from './routes/loans.ts';
 import { notificationRoutes } from './routes/notifications.ts';
+import { reportRoutes } from './routes/reports.ts';
 import { rewardRoutes } from './routes/rewards.ts';
 import { sandboxRoutes } from './routes/sandbox.ts';
 import { sessionRoutes } from './routes/sessions.ts';
@@ -27,8 +31,11 @@ export const ROUTES = {
   ...authRoutes,
   ...backOfficeRoutes,
   ...billRoutes,
+  ...caseRoutes,
   ...chatRoutes,
+  ...configEditorRoutes,
   ...configRoutes,
+  ...customerDeskRoutes,
   ...dataCopyRoutes,
   ...deletionRoutes,
   ...homeRoutes,
@@ -37,6 +44,7 @@ export const ROUTES = {
   ...loanReviewRoutes,
   ...loanRoutes,
   ...notificationRoutes,
+  ...reportRoutes,
   ...rewardRoutes,
   ...sandboxRoutes,
   ...sessionRoutes,

@@ -18,7 +18,7 @@ export function welcomeAdministrators(context: Context): Promise<string> {
   return transact(context, async (work) => {
     await lockStaff(work);
     if (await work.db.selectFrom('staff').select('id').where('role', '=', 'admin').executeTakeFirst()) {
-      return existsSync(path) ? `The console's passwords are in ${path}\n` : '';
+      return existsSync(path) ? `\nThe console's passwords are in ${path}\n` : '';
     }
 
     let lines = '';
@@ -34,6 +34,6 @@ export function welcomeAdministrators(context: Context): Promise<string> {
     // Before the commit, so that no administrator can exist whose password was lost.
     mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
     writeFileSync(path, lines, { mode: 0o600 });
-    return `Sign in to the console as either administrator, and approve their requests as the other:\n\n${lines}\nThese are kept in ${path}\n`;
+    return `\nSign in to the console as either administrator, and approve their requests as the other:\n\n${lines}\nThese are kept in ${path}\n`;
   });
 }

@@ -121,7 +121,7 @@ create table transactions (
   constraint pending_has_next_check check (status <> 'pending' or next_check_at is not null)
 );
 create index on transactions (user_id, id);
-create unique index on transactions (user_id, reference) where reference is not null;
+create unique index on transactions (reference, user_id) where reference is not null;
 create unique index on transactions (provider_reference) where provider_reference is not null;
 create index on transactions (next_check_at) where next_check_at is not null;
 create index on transactions (subject_id, id) where subject_id is not null;

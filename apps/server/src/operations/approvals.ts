@@ -26,7 +26,7 @@ export interface GuardedAction<Payload> {
   apply(
     books: Books,
     payload: Payload,
-    decision: { requestedBy: string; reason: string },
+    decision: { requestedBy: string; approvedBy: string; reason: string },
   ): Promise<void> | void;
 }
 
@@ -50,7 +50,7 @@ export function propose<Payload>(
   const { subject, summary, reason } = proposal;
   return withBooks(context, userId ? [userId] : [], async (books) => {
     if (action.liveModeOnly && context.settings.mode === 'sandbox') {
-      await action.apply(books, payload, { requestedBy: staff.id, reason });
+      await action.apply(books, payload, { requestedBy: staff.id, approvedBy: staff.id, reason });
       logStaffAction(books, staff, { action: summary, userId, subject, reason });
       return null;
     }
@@ -111,7 +111,8 @@ export async function decideApproval(
       .where((where) => where.and({ id, status: 'waiting' }))
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('conflict', 'This request has already been decided.'));
-    if (approve) await actionOf(context, approval.kind).apply(books, approval.payload as never, approval);
+    const decision = { ...approval, approvedBy: staff.id };
+    if (approve) await actionOf(context, approval.kind).apply(books, approval.payload as never, decision);
     logStaffAction(books, staff, {
       action: `${approve ? 'Approved' : 'Declined'}: ${summary}`,
       userId,

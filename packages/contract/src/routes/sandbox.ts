@@ -49,6 +49,15 @@ export const sandboxRoutes = {
     query: Closed({ to: Type.Optional(Text(254)) }),
     response: List(Closed({ channel: Type.String(), to: Type.String(), text: Type.String(), at: Instant })),
   },
+  'POST /sandbox/credits': {
+    summary: 'Receive play money from another bank. For an unknown account it goes to suspense',
+    access: 'sandbox',
+    body: Closed({
+      accountNumber: Type.String({ pattern: '^[0-9]{10}$', description: '10 digits' }),
+      amountKobo: Amount,
+    }),
+    response: Closed({ transactionId: Nullable(Id) }),
+  },
   'POST /sandbox/me/credits': {
     summary: 'Add play money to your own wallet',
     access: 'customer',

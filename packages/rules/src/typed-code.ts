@@ -1,0 +1,6 @@
+import { plainText } from './typed-text.ts';
+
+/** One of our codes as people copy it out: in any case or grouping, and with O, I or L for the digits they resemble. */
+export function parseTypedCode(text: string): string {
+  return plainText(text).toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
+}
