@@ -27,6 +27,31 @@ export default defineConfig(
     },
   },
   { files: ['apps/{mobile,console}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['apps/mobile/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/ui/legend-list.tsx'],
+    rules: {
+      // Each of these would add a tenth or more to the app's first load.
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            { name: '@naira/contract', allowTypeImports: true, message: 'Use @naira/contract/client.' },
+            {
+              name: 'lucide-react-native',
+              allowTypeImports: true,
+              message: 'Use lucide-react-native/icons/<name>.',
+            },
+            {
+              name: '@legendapp/list/react-native',
+              allowTypeImports: true,
+              message: 'Use LegendList from ui.',
+            },
+          ],
+        },
+      ],
+    },
+  },
   { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   { files: ['**/*.cjs', 'apps/mobile/*.js'], languageOptions: { sourceType: 'commonjs' } },
 );

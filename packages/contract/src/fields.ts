@@ -1,5 +1,6 @@
 import { type Day, type Kobo, MAX_AMOUNT_KOBO, PIN_LENGTH } from '@naira/rules';
 import Type, { type Static, type TArray, type TObject, type TProperties, type TSchema } from 'typebox';
+import { LARGEST_PAGE } from './page-size.ts';
 
 /** An object with no other fields: a request cannot smuggle one in, and a response cannot leak one. */
 export function Closed<Properties extends TProperties>(properties: Properties): TObject<Properties> {
@@ -53,7 +54,7 @@ export const AmountOrZero = moneyFrom(0);
 /** What every payment's body starts with. */
 export const payFields = { reference: Id, pin: Pin };
 
-export const LARGEST_PAGE = 100;
+export { LARGEST_PAGE };
 
 export const pageFields = {
   cursor: Type.Optional(Id),

@@ -91,7 +91,8 @@ export function InfiniteList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
+  // On the web the list reads these as CSS, which has no paddingHorizontal.
+  content: { paddingLeft: SPACE.lg, paddingRight: SPACE.lg, paddingTop: SPACE.sm },
   header: { paddingBottom: SPACE.md },
   heading: { paddingBottom: SPACE.sm, paddingHorizontal: 2 },
   laterHeading: { paddingTop: SPACE.lg },

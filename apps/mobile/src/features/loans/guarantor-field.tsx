@@ -1,4 +1,4 @@
-import { Refusal } from '@naira/contract';
+import { Refusal } from '@naira/contract/client';
 import { parsePhone } from '@naira/rules';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Search from 'lucide-react-native/icons/search';

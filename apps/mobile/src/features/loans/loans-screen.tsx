@@ -1,4 +1,5 @@
-import { LARGEST_PAGE, type Loan, type LoanEligibility } from '@naira/contract';
+import type { Loan, LoanEligibility } from '@naira/contract';
+import { LARGEST_PAGE } from '@naira/contract/client';
 import { LONGEST_TENOR_MONTHS, formatNaira, formatNairaShort, sumKobo } from '@naira/rules';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Handshake from 'lucide-react-native/icons/handshake';

@@ -1,0 +1,1 @@
+export const LARGEST_PAGE = 100;
