@@ -1,10 +1,14 @@
 import { checkout } from './checkout';
 import { bills } from './features/bills';
+import { chat } from './features/chat';
+import { dataCopy } from './features/data-copy';
+import { deletion } from './features/deletion';
 import { home } from './features/home';
 import { identity } from './features/identity';
 import { loans } from './features/loans';
 import { lock } from './features/lock';
 import { me } from './features/me';
+import { notifications } from './features/notifications';
 import { rewards } from './features/rewards';
 import { send } from './features/send';
 import { vault } from './features/vault';
@@ -24,4 +28,8 @@ export const FEATURES: readonly Feature[] = [
   rewards,
   vault,
   loans,
+  chat,
+  notifications,
+  dataCopy,
+  deletion,
 ];

@@ -57,11 +57,7 @@ export function DownloadButton({
   const download = useMutation({
     mutationFn: load,
     onError: ({ message }) => notifications.show({ color: 'red', message }),
-    onSuccess(blob) {
-      const href = URL.createObjectURL(blob);
-      Object.assign(document.createElement('a'), { href, download: fileName }).click();
-      URL.revokeObjectURL(href);
-    },
+    onSuccess: (blob) => saveFile(blob, fileName),
   });
   return (
     <Button
@@ -74,4 +70,10 @@ export function DownloadButton({
       {label}
     </Button>
   );
+}
+
+export function saveFile(blob: Blob, fileName: string): void {
+  const href = URL.createObjectURL(blob);
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
 }

@@ -1,7 +1,6 @@
 import type { Photo, PhotoChoice, PhotoSource } from './photo-types';
 
 const CAMERAS = { camera: 'environment', selfie: 'user' };
-const chosenFiles = new Map<string, File>();
 
 export function pickPhoto(source: PhotoSource): Promise<PhotoChoice> {
   return new Promise((resolve) => {
@@ -11,20 +10,16 @@ export function pickPhoto(source: PhotoSource): Promise<PhotoChoice> {
     input.onchange = (): void => {
       const file = input.files?.[0];
       if (!file) return resolve('cancelled');
-      const uri = URL.createObjectURL(file);
-      chosenFiles.set(uri, file);
-      resolve({ uri });
+      resolve({ uri: URL.createObjectURL(file) });
     };
     input.click();
   });
 }
 
-export function photoForm(photo: Photo): Promise<FormData> {
-  const file = chosenFiles.get(photo.uri);
-  if (!file) return Promise.reject(new Error('The browser no longer holds this photo'));
+export async function photoForm(photo: Photo): Promise<FormData> {
   const form = new FormData();
-  form.append('file', file);
-  return Promise.resolve(form);
+  form.append('file', await (await fetch(photo.uri)).blob());
+  return form;
 }
 
 /** A browser's file chooser needs no permission, so nothing sends a customer here. */

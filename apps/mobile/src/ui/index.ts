@@ -29,5 +29,5 @@ export { Text } from './text';
 export { RADIUS, SPACE, type Tone, useColors } from './theme';
 export { copyText, shareText, toast, toastError } from './toast';
 export { Touchable } from './touchable';
-export { BILL_LOOKS, STATUS_LOOKS, TYPE_LOOKS, formatWhen, lookOf } from './transaction-look';
+export { BILL_LOOKS, STATUS_LOOKS, TYPE_LOOKS, dayHeading, formatWhen, lookOf } from './transaction-look';
 export { TransactionRow } from './transaction-row';

@@ -59,9 +59,11 @@ interface PictureProps {
   label: string;
   width: number;
   height?: number;
+  /** Fits all of it in the frame, with nothing cropped. */
+  isWhole?: boolean;
 }
 
-export function Picture({ source, label, width, height = width }: PictureProps): ReactNode {
+export function Picture({ source, label, width, height = width, isWhole }: PictureProps): ReactNode {
   const id = typeof source === 'string' ? source : '';
   const upload = useQuery({
     queryKey: ['picture', id],
@@ -72,7 +74,10 @@ export function Picture({ source, label, width, height = width }: PictureProps):
   });
   const uri = typeof source === 'string' ? upload.data : source.uri;
   const frame = { width, height, borderRadius: RADIUS.field, backgroundColor: useColors().inset };
-  if (uri) return <Image source={{ uri }} aria-label={label} style={frame} />;
+  if (uri)
+    return (
+      <Image source={{ uri }} aria-label={label} resizeMode={isWhole ? 'contain' : 'cover'} style={frame} />
+    );
   return (
     <View role="img" aria-label={label} style={[frame, { alignItems: 'center', justifyContent: 'center' }]}>
       <Icon icon={ImageIcon} color="secondary" />

@@ -1,5 +1,13 @@
 import type { TransactionStatus, TransactionSummary, TransactionType } from '@naira/contract';
-import { BILL_CATEGORY_NAMES, type BillCategory, addDays, inLagos, lagosDay } from '@naira/rules';
+import {
+  BILL_CATEGORY_NAMES,
+  type BillCategory,
+  type Day,
+  addDays,
+  formatDay,
+  inLagos,
+  lagosDay,
+} from '@naira/rules';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Briefcase from 'lucide-react-native/icons/briefcase';
@@ -70,4 +78,9 @@ export function formatWhen(moment: string, today: string): string {
   if (day === addDays(today, -1)) return 'Yesterday';
   const isThisYear = day.slice(0, 4) === today.slice(0, 4);
   return inLagos(moment).toFormat(day === today ? 'HH:mm' : isThisYear ? 'd LLL' : 'd LLL yyyy');
+}
+
+export function dayHeading(day: Day, today: Day): string {
+  if (day === today) return 'Today';
+  return day === addDays(today, -1) ? 'Yesterday' : `${inLagos(day).toFormat('ccc')}, ${formatDay(day)}`;
 }

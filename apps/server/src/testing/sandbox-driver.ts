@@ -88,7 +88,7 @@ export function driveSandbox(url: string): SandboxDriver {
   };
 }
 
-function asTestCustomer(made: ResponseOf<'POST /sandbox/customers'>, api: Client): TestCustomer {
+export function asTestCustomer(made: ResponseOf<'POST /sandbox/customers'>, api: Client): TestCustomer {
   const pay = (): { reference: string; pin: string } => ({ reference: randomUUID(), pin: made.pin });
   const usualTransfer = { bankCode: '011', accountNumber: '0000014579', amountKobo: naira(3000) };
   return {

@@ -1,5 +1,5 @@
 import type { Transaction, TransactionType } from '@naira/contract';
-import { type Day, addDays, formatDay, inLagos, lagosDay } from '@naira/rules';
+import { lagosDay } from '@naira/rules';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -18,6 +18,7 @@ import {
   TransactionRow,
   usePresent,
   useSettled,
+  dayHeading,
 } from '../../ui';
 import { ActiveFilters, TypeChips } from './filter-bar';
 import { FilterSheet, type Filters } from './filter-sheet';
@@ -99,11 +100,6 @@ function useReadOn({ items, query }: Pages<Transaction>): void {
   useEffect(() => {
     if (wantsMore && pagesRead < MOST_PAGES_UNASKED) void fetchNextPage();
   }, [wantsMore, pagesRead, fetchNextPage]);
-}
-
-function dayHeading(day: Day, today: Day): string {
-  if (day === today) return 'Today';
-  return day === addDays(today, -1) ? 'Yesterday' : `${inLagos(day).toFormat('ccc')}, ${formatDay(day)}`;
 }
 
 function NoTransactions({ isNarrowed, hasOlder }: { isNarrowed: boolean; hasOlder: boolean }): ReactNode {

@@ -98,7 +98,7 @@ export function TextField({
                 fontSize: 16,
               },
               isLarge && { fontFamily: FONTS.semibold, fontSize: 24 },
-              input.multiline && { minHeight: 88, textAlignVertical: 'top' },
+              input.multiline && { minHeight: input.numberOfLines ? 0 : 88, textAlignVertical: 'top' },
             ]}
           />
           {isSecret ? (

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { naira } from '@naira/rules';
-import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { photoForm } from '../../testing/photos.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 import type { TestCustomer, TestStaff } from '../../testing/sandbox-driver.ts';
 
@@ -20,15 +20,6 @@ const badgeOf = async (customer: TestCustomer) =>
   (await customer.api('GET /v1/home')).badges.find(({ name }) => name === 'chat')?.count;
 const inbox = async (agent: TestStaff, view: 'waiting' | 'mine' | 'open' | 'closed') =>
   (await agent.api('GET /ops/v1/chats', { query: { view } })).items.map(({ id }) => id);
-
-async function photoForm() {
-  const png = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
-    .png()
-    .toBuffer();
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(png)]), 'photo.png');
-  return form;
-}
 
 test('each side sees when the other has read, and the badge follows', async () => {
   const [ada, agent] = [await server.customer(), await server.staff('support')];

@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import { HOUR_MS, lagosDay } from '@naira/rules';
-import { presentUser, readCustomer } from '../../identity/customers.ts';
 import { withPin } from '../../identity/pin.ts';
 import { presentWithoutSecrets } from '../../ledger/present-transaction.ts';
 import { readWallet } from '../../ledger/wallets.ts';
@@ -32,13 +31,7 @@ export const dataCopy: Feature = {
 
 async function coreSections({ db, clock }: Context, userId: string): Promise<Record<string, unknown>> {
   return {
-    profile: presentUser(await readCustomer(db, userId), clock.now()),
     wallet: await readWallet(db, userId, clock.now()),
-    signIns: await db
-      .selectFrom('sessions')
-      .select(['createdAt', 'lastUsedAt'])
-      .where('userId', '=', userId)
-      .execute(),
     files: await db
       .selectFrom('files')
       .select(['id', 'purpose', 'createdAt'])

@@ -1,6 +1,5 @@
 import { readCustomer } from '../../identity/customers.ts';
 import type { UserRow } from '../../identity/schema.ts';
-import { endSessions } from '../../identity/sessions.ts';
 import type { Books } from '../../ledger/books.ts';
 import { queueChanged } from '../../operations/queues.ts';
 import { failedMessagesQueue } from '../../operations/send-messages.ts';
@@ -11,17 +10,16 @@ import type { DeletionRow } from './schema.ts';
 
 const ERASED = 'Erased';
 
-/** Seals who the customer was, then removes them from everything but the ledger. */
+/** Seals who the customer was, and removes them from everything but the ledger. */
 export async function eraseCustomer(books: Books, deletion: DeletionRow): Promise<void> {
   const { db, context } = books;
   const user = await readCustomer(db, deletion.userId);
   // First, so that a write which checks for a living customer either is finished or waits and is refused.
   await db.updateTable('users').set({ deletedAt: books.now }).where('id', '=', user.id).execute();
 
-  await sealRecord(books, deletion, user);
-  await endSessions(books, user.id);
   // Features may depend on those listed before them, and may need the profile to find their rows.
   for (const feature of context.features.toReversed()) await feature.erase?.(books, user.id);
+  await sealRecord(books, deletion, user);
   await db
     .deleteFrom('files')
     .where((where) => where.and({ userId: user.id, isWithheld: false }))

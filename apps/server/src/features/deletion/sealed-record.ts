@@ -35,7 +35,9 @@ export async function sealRecord(books: Books, { id, userId }: DeletionRow, user
     .set({
       status: 'completed',
       decidedAt: now,
-      sealedRecord: context.keys.seal(JSON.stringify(record)),
+      sealedRecord: context.keys.seal(
+        JSON.stringify({ ...record, identityChecks: await takeIdentityChecks(books, userId) }),
+      ),
       sealedUntil: inLagos(now).plus({ years: SEALED_YEARS }).toJSDate(),
     })
     .where('id', '=', id)
@@ -46,6 +48,18 @@ export async function sealRecord(books: Books, { id, userId }: DeletionRow, user
     .where('userId', '=', userId)
     .where('purpose', 'in', IDENTITY_PURPOSES)
     .execute();
+}
+
+async function takeIdentityChecks({ db, context }: Books, userId: string): Promise<object[]> {
+  const checks = await db
+    .deleteFrom('kycChecks')
+    .where('userId', '=', userId)
+    .returning(['step', 'idType', 'idLast4', 'sealedBirthDate', 'decidedBy', 'createdAt'])
+    .execute();
+  return checks.map(({ sealedBirthDate, ...check }) => ({
+    ...check,
+    birthDate: sealedBirthDate && context.keys.open(sealedBirthDate),
+  }));
 }
 
 export async function openRecord({ db, context: { keys } }: Work, deletion: DeletionRow): Promise<object> {
@@ -90,6 +104,7 @@ async function destroyRecord(
     .set({ sealedRecord: null, sealedUntil: null })
     .where('id', '=', id)
     .execute();
+  await db.updateTable('users').set({ identityHash: null }).where('id', '=', userId).execute();
   await db.deleteFrom('files').where('userId', '=', userId).execute();
   await db
     .updateTable('transactions')
