@@ -29,7 +29,7 @@ test('transactions are grouped by day, filtered, searched and paid again', async
   await press(page, 'Failed');
   await expect(rows).toHaveCount(2);
 
-  await page.getByRole('textbox', { name: 'Search' }).fill('adesola 5k');
+  await page.getByLabel('Search').fill('adesola 5k');
   await expect(page.getByText('No match', { exact: true })).toBeVisible();
   await press(page, 'Filter');
   await press(page, 'Clear');

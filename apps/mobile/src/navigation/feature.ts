@@ -81,6 +81,8 @@ export interface Slots {
   billFormBottom: FormSlot<BillDraft> & { category: string };
   /** Under a running savings plan's balance. */
   planSections: { plan: VaultPlan };
+  /** At the right of the Receipt's header. */
+  receiptHeader: { transaction: Transaction };
   receiptSections: { transaction: Transaction };
   /** Beside Share in the Receipt's footer: a `<Button grow variant="secondary">`. */
   receiptActions: { transaction: Transaction };

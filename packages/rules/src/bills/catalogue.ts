@@ -84,3 +84,7 @@ export function billerOffMessage(biller: Biller): string {
 export function billTitle({ name, category, network }: Biller): string {
   return network ? `${name} ${BILL_CATEGORY_NAMES[category]}` : name;
 }
+
+export function describeUnits({ name }: BillProduct, quantity: number): string {
+  return quantity > 1 ? `${quantity} × ${name}` : name;
+}

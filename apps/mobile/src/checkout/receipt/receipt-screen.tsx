@@ -20,7 +20,12 @@ export function ReceiptScreen({ route }: ScreenProps<'Receipt'>): ReactNode {
     </Row>
   );
   return (
-    <Screen title="Receipt" canRefresh footer={footer}>
+    <Screen
+      title="Receipt"
+      actions={query.data && <Slot name="receiptHeader" props={{ transaction: query.data }} />}
+      canRefresh
+      footer={footer}
+    >
       <QueryView query={query}>{(transaction) => <Receipt transaction={transaction} />}</QueryView>
       {query.data && isSharing && <ShareSheet transaction={query.data} onClose={() => setSharing(false)} />}
     </Screen>

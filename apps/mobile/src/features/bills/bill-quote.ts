@@ -1,4 +1,11 @@
-import { type BillProduct, type Biller, type Kobo, billTitle, formatCustomerId } from '@naira/rules';
+import {
+  type BillProduct,
+  type Biller,
+  type Kobo,
+  billTitle,
+  describeUnits,
+  formatCustomerId,
+} from '@naira/rules';
 import type { Quote } from '../../checkout';
 
 export interface Purchase {
@@ -18,7 +25,6 @@ export function billQuote({
   quantity,
   amountKobo,
 }: Purchase): Quote<'POST /v1/bills'> {
-  const bought = quantity > 1 ? `${quantity} × ${product.name}` : product.name;
   const hasChoice = biller.products.length > 1 || product.priceKobo !== undefined;
   const shownId = customerId && formatCustomerId(customerId);
   return {
@@ -26,6 +32,8 @@ export function billQuote({
     lead: 'You are paying',
     amountKobo,
     name: customerName ?? billTitle(biller),
-    detail: [customerName && billTitle(biller), hasChoice && bought, shownId].filter(Boolean).join(' · '),
+    detail: [customerName && billTitle(biller), hasChoice && describeUnits(product, quantity), shownId]
+      .filter(Boolean)
+      .join(' · '),
   };
 }

@@ -47,7 +47,8 @@ export function readChoice(billers: Biller[], typed: TypedBill): Choice {
   const customerId = customerField && parseCustomerId(customerField, typed.customerId);
   const network = customerId && guessNetwork(customerId);
   const likelyBiller = network ? billers.find((biller) => biller.network === network) : undefined;
-  const biller = chosen ?? likelyBiller;
+  // With no number to type, the form would otherwise open empty.
+  const biller = chosen ?? (customerField ? likelyBiller : billers[0]);
 
   const lent = (biller ?? billers[0])?.products ?? [];
   const hasPrices = lent.some(({ priceKobo }) => priceKobo !== undefined);

@@ -15,5 +15,5 @@ export const transactions: Feature = {
     recentLinks: [{ label: 'See all', icon: List, to: ['Transactions'], order: 50 }],
     meRows: [{ group: 'Money', label: 'Transactions', icon: List, to: ['Transactions'], order: 10 }],
   },
-  slots: { receiptSections: [PayAgain] },
+  slots: { receiptHeader: [PayAgain] },
 };

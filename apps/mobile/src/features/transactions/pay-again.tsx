@@ -3,21 +3,23 @@ import { BILL_CATEGORIES } from '@naira/rules';
 import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactNode } from 'react';
 import { type Destination, type Slots, useNavigator } from '../../navigation';
-import { Card, ListRow } from '../../ui';
+import { Button, SPACE, Stack } from '../../ui';
 
 /** Opens the form filled in, so names, prices and limits are checked afresh. Never offered while the first may still go through. */
-export function PayAgain({ transaction }: Slots['receiptSections']): ReactNode {
+export function PayAgain({ transaction }: Slots['receiptHeader']): ReactNode {
   const navigator = useNavigator();
   const form = transaction.status === 'pending' ? undefined : formFor(transaction);
   if (!form) return null;
   return (
-    <Card isList>
-      <ListRow
+    <Stack style={{ paddingRight: SPACE.sm }}>
+      <Button
+        variant="plain"
+        isSmall
         icon={Repeat}
-        title={transaction.status === 'successful' ? 'Pay again' : 'Try again'}
+        label={transaction.status === 'successful' ? 'Pay again' : 'Try again'}
         onPress={() => navigator.open(...form)}
       />
-    </Card>
+    </Stack>
   );
 }
 

@@ -67,7 +67,7 @@ export function TransactionsScreen(): ReactNode {
           label="Search"
           hidesLabel
           kind="search"
-          placeholder="Name, note, reference or amount"
+          placeholder="Name, reference or amount"
           value={text}
           onChange={setText}
         />

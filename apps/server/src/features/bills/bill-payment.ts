@@ -6,6 +6,7 @@ import {
   billAmountRange,
   billPrice,
   billTitle,
+  describeUnits,
   formatCustomerId,
   objectToBillAmount,
   objectToQuantity,
@@ -72,7 +73,7 @@ function describePurchase(
   payer: Payer,
   amountKobo: Kobo,
 ): PaymentDraft['transaction'] {
-  const bought = quantity > 1 ? `${quantity} × ${product.name}` : product.name;
+  const bought = describeUnits(product, quantity);
   return {
     type: 'bill',
     category: biller.category,
