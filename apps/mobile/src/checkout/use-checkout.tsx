@@ -1,6 +1,6 @@
 import type { PaymentRouteName, ResponseOf } from '@naira/contract';
 import { v4 as newReference } from 'uuid';
-import { type AppConfig, primeApi, useConfig } from '../api';
+import { type AppConfig, primeApi, refreshTopics, useConfig } from '../api';
 import { vibrate } from '../device/haptics';
 import { useNavigator } from '../navigation';
 import { toast, usePresent } from '../ui';
@@ -57,6 +57,8 @@ export function useOpenPayment(): OpenPayment {
       const { id, status } = response;
       vibrate(status === 'failed' ? 'error' : 'success');
       primeApi('GET /v1/transactions/:id', { params: { id } }, response);
+      // The result's live event may have come before this reply did.
+      if (status === 'pending') void refreshTopics(['transactions']);
       navigator[keepsScreen ? 'open' : 'replace']('Receipt', { id });
     } else if (!onDone) toast('Your request went through');
     onDone?.(response);

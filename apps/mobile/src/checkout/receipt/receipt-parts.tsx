@@ -85,7 +85,7 @@ export function ReceiptDetails({ transaction, canCopy, ownerName }: ReceiptDetai
         />
         <Stack gap="xs" grow>
           <Text variant="strong" selectable>
-            {verificationCode}
+            {verificationCode.replace(/(.{4})(?=.)/g, '$1-')}
           </Text>
           <Text variant="caption">Anyone can scan this to check that the payment is real.</Text>
         </Stack>

@@ -1,7 +1,10 @@
 import type { Transaction } from '@naira/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { HeroCard, IconButton, Row, SPACE, Stack, Text, copyText } from '../../ui';
+
+const LEAST_WIDTH_FOR_LARGE_TOKEN = 360;
 
 interface Secret {
   label: string;
@@ -36,6 +39,7 @@ export function Secrets({
   transaction: Transaction;
   canCopy?: boolean;
 }): ReactNode {
+  const isNarrow = useWindowDimensions().width < LEAST_WIDTH_FOR_LARGE_TOKEN;
   const secrets = secretsOf(transaction);
   if (secrets.length === 0) return null;
   return (
@@ -45,7 +49,11 @@ export function Secrets({
         <Row key={value} gap="none">
           <Stack gap="none" grow>
             <Text variant="caption">{label}</Text>
-            <Text variant="heading" selectable testID={kind === 'Token' ? 'token' : 'exam-pin'}>
+            <Text
+              variant={isNarrow ? 'strong' : 'heading'}
+              selectable
+              testID={kind === 'Token' ? 'token' : 'exam-pin'}
+            >
               {value.replace(/(\d{4})(?=\d)/g, '$1 ')}
             </Text>
             {serial ? (
