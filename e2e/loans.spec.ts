@@ -25,9 +25,13 @@ test('Check 9: guarantor expiry', async ({ page, server }) => {
 });
 
 test('a new customer is told when they can borrow', async ({ page, server }) => {
-  await openApp(page, await server.customer(), '/loans');
+  const ada = await server.customer();
+  await openApp(page, ada, '/loans');
   await expect(page.getByText(/Your account must be 30 days old, which it will be on/)).toBeVisible();
   await expect(page.getByRole('button', { name: 'Apply for a loan' })).toBeHidden();
+
+  await server.deposit(ada, naira(40_000));
+  await expect(page.getByText(/^₦40,000 received from banks and POS/)).toBeVisible();
 });
 
 test('an application whose reply is lost is found, and can be cancelled', async ({ page, server }) => {

@@ -67,7 +67,7 @@ export function judgeBorrower(borrower: Borrower, today: Day, { loans }: Config)
       received,
       limitKobo >= loans.minKobo
         ? `Your loans and applications already use your ${formatNairaShort(limitKobo)} limit. It frees up as you repay.`
-        : `${received} is too little for the smallest loan, ${formatNairaShort(loans.minKobo)}. You can borrow ${loans.inflowShareBps / 100}% of what you receive.`,
+        : `Receive more money first. You can borrow ${loans.inflowShareBps / 100}% of the ${received}, and loans start at ${formatNairaShort(loans.minKobo)}.`,
     ),
   ];
   const reasons = checks.filter(({ isMet }) => !isMet).map(({ message }) => message);

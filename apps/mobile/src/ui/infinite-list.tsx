@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Pages, refreshEverything } from '../api';
 import { Button } from './button';
@@ -29,6 +29,8 @@ export function InfiniteList<Item extends { id: string }>({
 }: InfiniteListProps<Item>): ReactNode {
   const colors = useColors();
   const refresh = usePress(refreshEverything);
+  // Rows are drawn again only when their item or this changes.
+  const rowInputs = useMemo(() => ({ renderItem, colors }), [renderItem, colors]);
   const groupAt = (index: number): string | undefined => {
     const item = items[index];
     return item && (headingOf?.(item) ?? '');
@@ -39,7 +41,7 @@ export function InfiniteList<Item extends { id: string }>({
   return (
     <LegendList
       data={items}
-      extraData={renderItem}
+      extraData={rowInputs}
       keyExtractor={(item) => item.id}
       estimatedItemSize={60}
       recycleItems={false}

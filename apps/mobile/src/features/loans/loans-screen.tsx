@@ -72,7 +72,7 @@ function Overview({ power, loans }: { power: LoanEligibility; loans: Loan[] }): 
         <HeroFigure label="You owe" amountKobo={owedKobo} isHidden={isHidden}>
           <HeroNote
             icon={CalendarClock}
-            label={`Next repayment · ${describeDue(next.dueDate, today)}`}
+            label={describeDue(next.dueDate, today)}
             value={isHidden ? '₦••••••' : formatNaira(next.unpaidKobo)}
           />
         </HeroFigure>
@@ -81,7 +81,7 @@ function Overview({ power, loans }: { power: LoanEligibility; loans: Loan[] }): 
           <HeroNote
             icon={Percent}
             label={`Repay over 1 to ${LONGEST_TENOR_MONTHS} months`}
-            value={`${describeRate(monthlyInterestBps)}, no other fees`}
+            value={`${describeRate(monthlyInterestBps)} flat, no fees`}
           />
         </HeroFigure>
       )}
@@ -97,8 +97,9 @@ function Overview({ power, loans }: { power: LoanEligibility; loans: Loan[] }): 
 
 function Checklist({ power, isBorrowing }: { power: LoanEligibility; isBorrowing: boolean }): ReactNode {
   const ifEligible = isBorrowing ? `You can borrow ${formatNairaShort(power.maxKobo)} more` : 'You qualify';
+  const ifNot = isBorrowing ? 'Before you can borrow more' : 'Before you can borrow';
   return (
-    <Section title={power.eligible ? ifEligible : 'Before you can borrow'}>
+    <Section title={power.eligible ? ifEligible : ifNot}>
       <Card>
         <Timeline
           entries={power.checks.map(({ isMet, message }) => ({

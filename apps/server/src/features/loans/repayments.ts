@@ -47,6 +47,8 @@ export const loanRepayment: PaymentKind<{ id: string; amountKobo: Kobo }> = {
 /** Runs on every batch, so it asks nothing unless money arrived. Freezes and maintenance do not stop it. */
 export async function collectFromCredits(books: Books): Promise<void> {
   if (books.credited.size === 0) return;
+  // New money can also raise what they may borrow.
+  books.credited.forEach((userId) => books.changed(userId, ['loans']));
   const overdue = await books.db
     .selectFrom('loans')
     .selectAll()
