@@ -1,4 +1,4 @@
-import type { RouteName, Transaction } from '@naira/contract';
+import type { RouteName } from '@naira/contract';
 import { type AnyRequest, Refusal, topicOf } from '@naira/contract/client';
 import { api, refreshTopics } from '../api';
 import { rememberPin } from '../state';
