@@ -43,7 +43,11 @@ export function useRead<Name extends RouteName>(
 }
 
 /** `useRead` for a paged list. Its `data` is every item loaded so far. */
-export function usePages<Name extends RouteName>(name: Name, request?: RequestOf<Name>): Pages<ItemOf<Name>> {
+export function usePages<Name extends RouteName>(
+  name: Name,
+  request?: RequestOf<Name>,
+  { pollMs }: { pollMs?: number } = {},
+): Pages<ItemOf<Name>> {
   const { params, query } = (request ?? {}) as AnyRequest;
   return useInfiniteQuery({
     queryKey: [name, request, 'pages'],
@@ -51,6 +55,7 @@ export function usePages<Name extends RouteName>(name: Name, request?: RequestOf
       call<Page<ItemOf<Name>>>(name, { params, query: { ...query, cursor }, signal }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
+    refetchInterval: pollMs,
     select: ({ pages }) => pages.flatMap((page) => page.items),
     meta: { topic: topicOf(name) },
   });

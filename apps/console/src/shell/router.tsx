@@ -36,7 +36,7 @@ export function createRouter(features: readonly ConsoleFeature[]): DataRouter {
       {
         element: <SignInGate />,
         errorElement: broken,
-        children: [...pages, { path: '*', element: lost }, { index: true, element: lost }],
+        children: [...pages, { path: '*', element: lost }],
       },
     ],
     { basename: '/console' },

@@ -85,6 +85,12 @@ export const caseRoutes = {
     body: Closed({ recoverKobo: AmountOrZero, reason: StaffReason }),
     response: Proposed,
   },
+  'POST /ops/v1/cases/:id/payout': {
+    summary: 'Ask to record that money which came back to a deleted account has been paid to its holder',
+    access: 'operations',
+    body: ReasonOnly,
+    response: Proposed,
+  },
   'POST /ops/v1/cases/:id/dismissal': {
     summary: 'Close a case that holds no money, with what was found',
     access: 'operations',

@@ -1,3 +1,4 @@
+import { SHORTEST_STAFF_PASSWORD } from '@naira/rules';
 import Type, { type Static } from 'typebox';
 import { Closed, Done, Id, Nullable, OneOf, Page, RequiredText, Text, pageFields } from '../fields.ts';
 import { type RouteTable, STAFF_ROLES } from '../route-spec.ts';
@@ -15,7 +16,11 @@ export type StaffSelf = Static<typeof StaffSelf>;
 export const Enrolment = Closed({ secret: Type.String(), uri: Type.String() });
 export type Enrolment = Static<typeof Enrolment>;
 
-const NewPassword = Type.String({ minLength: 12, maxLength: 200, description: 'at least 12 characters' });
+const NewPassword = Type.String({
+  minLength: SHORTEST_STAFF_PASSWORD,
+  maxLength: 200,
+  description: `at least ${SHORTEST_STAFF_PASSWORD} characters`,
+});
 
 export const Colleague = Closed({
   id: Id,

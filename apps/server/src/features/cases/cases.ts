@@ -1,4 +1,4 @@
-import { type Case, Refusal } from '@naira/contract';
+import type { Case } from '@naira/contract';
 import type { SelectQueryBuilder } from 'kysely';
 import { namedCustomer, namedStaff } from '../../identity/named-people.ts';
 import { closeCase } from '../../operations/cases.ts';
@@ -10,16 +10,18 @@ import { DONE, route } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { transact } from '../../platform/work.ts';
 import { readOpenCase } from './case-decisions.ts';
+import { payFormerCustomer, proposePayout } from './former-customers.ts';
 import { proposeRecovery, recoverLateSuccess } from './late-successes.ts';
 import { checkNow, proposeSettlement, settleDisputed, settleStuck } from './stuck-payments.ts';
 import { clearSuspense, depositOf, proposeClearing } from './suspense.ts';
 
 type Row = Omit<Case, 'createdAt' | 'resolvedAt'> & { createdAt: Date; resolvedAt: Date | null };
 
-const MONEY_DECISIONS = [settleStuck, settleDisputed, clearSuspense, recoverLateSuccess];
+/** Either may be the provider's mistake, with nothing to book. Other kinds close only when they are decided. */
+const DISMISSIBLE = ['mismatched_event', 'late_success'] as const;
 
 export const cases: Feature = {
-  approvals: MONEY_DECISIONS,
+  approvals: [settleStuck, settleDisputed, clearSuspense, recoverLateSuccess, payFormerCustomer],
   routes: [
     route('GET /ops/v1/cases', ({ db }, { query }) => {
       let rows = caseRows(db);
@@ -49,16 +51,12 @@ export const cases: Feature = {
     route('POST /ops/v1/cases/:id/recovery', async (context, { staff, params, body }) => ({
       approvalId: await proposeRecovery(context, staff, params.id, body),
     })),
+    route('POST /ops/v1/cases/:id/payout', async (context, { staff, params, body }) => ({
+      approvalId: await proposePayout(context, staff, params.id, body.reason),
+    })),
     route('POST /ops/v1/cases/:id/dismissal', (context, { staff, params, body: { reason } }) =>
       transact(context, async (work) => {
-        const item = await readOpenCase(work.db, params.id);
-        // A late success may be a provider's mistake, in which case there is nothing to book.
-        if (item.kind !== 'late_success' && MONEY_DECISIONS.some(({ kind }) => kind === item.kind)) {
-          throw new Refusal(
-            'conflict',
-            'This case holds money, so it closes only when that money is settled.',
-          );
-        }
+        const item = await readOpenCase(work.db, params.id, DISMISSIBLE);
         await closeCase(work, item, reason, staff.id);
         logStaffAction(work, staff, {
           action: 'Closed a case',

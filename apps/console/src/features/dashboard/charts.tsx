@@ -1,0 +1,114 @@
+import '@mantine/charts/styles.css';
+import { AreaChart, BarChart, LineChart } from '@mantine/charts';
+import type { Dashboard } from '@naira/contract';
+import { KOBO_PER_NAIRA, formatNaira, inLagos, kobo } from '@naira/rules';
+import type { ReactNode } from 'react';
+import { Panel } from '../../ui/page.tsx';
+
+const COMPACT = new Intl.NumberFormat('en', { notation: 'compact', maximumFractionDigits: 1 });
+const LOOK = {
+  h: 180,
+  gridColor: 'var(--line)',
+  textColor: 'var(--secondary)',
+  tickLine: 'none',
+  strokeDasharray: 0,
+} as const;
+const BY_DAY = { ...LOOK, dataKey: 'label', xAxisProps: { minTickGap: 32 } };
+const IN_NAIRA = {
+  valueFormatter: (amount: number): string => formatNaira(kobo(Math.round(amount))),
+  yAxisProps: {
+    width: 52,
+    tickFormatter: (amount: number): string => `₦${COMPACT.format(amount / KOBO_PER_NAIRA)}`,
+  },
+};
+
+/** Of payments with an answer, rounded down so that one failure never reads as 100%. */
+export function successRate({ successful, unpaid }: Dashboard['days'][number]): number | null {
+  return successful + unpaid === 0 ? null : Math.floor((1000 * successful) / (successful + unpaid)) / 10;
+}
+
+function labelled(days: Dashboard['days']): Record<string, unknown>[] {
+  return days.map((day) => ({ ...day, label: inLagos(day.day).toFormat('d LLL'), rate: successRate(day) }));
+}
+
+export function VolumeChart({ days }: Dashboard): ReactNode {
+  const series = [
+    { name: 'inKobo', label: 'In', color: 'var(--good)' },
+    { name: 'outKobo', label: 'Out', color: 'var(--gold)' },
+  ];
+  return (
+    <Panel title="Volume" hint="Deposits and POS in; transfers and bills out">
+      <BarChart
+        {...BY_DAY}
+        {...IN_NAIRA}
+        data={labelled(days)}
+        series={series}
+        barChartProps={{ barGap: 0, title: 'Volume by day' }}
+        withLegend
+        legendProps={{ height: 28 }}
+      />
+    </Panel>
+  );
+}
+
+export function SuccessChart({ days }: Dashboard): ReactNode {
+  return (
+    <Panel title="Success rate" hint="Transfers and bills that have an answer">
+      <LineChart
+        {...BY_DAY}
+        data={labelled(days)}
+        series={[{ name: 'rate', label: 'Delivered', color: 'var(--good)' }]}
+        curveType="linear"
+        dotProps={{ r: 2 }}
+        valueFormatter={(rate) => `${rate}%`}
+        yAxisProps={{
+          width: 44,
+          domain: [(lowest: number) => Math.min(80, Math.floor(lowest / 20) * 20), 100],
+        }}
+        lineChartProps={{ title: 'Success rate by day', margin: { top: 8, right: 8 } }}
+      />
+    </Panel>
+  );
+}
+
+export function OwedChart({ days }: Dashboard): ReactNode {
+  return (
+    <Panel title="Owed to customers" hint="Wallets, savings, pending and suspense">
+      <AreaChart
+        {...BY_DAY}
+        {...IN_NAIRA}
+        data={labelled(days)}
+        series={[{ name: 'owedKobo', label: 'Owed', color: 'var(--good)' }]}
+        curveType="linear"
+        withDots={false}
+        areaChartProps={{ title: 'Money owed by day' }}
+      />
+    </Panel>
+  );
+}
+
+export function AgeingChart({ pendingAges }: Dashboard): ReactNode {
+  const data = pendingAges.map((band, index) => ({
+    ...band,
+    color: index < 2 ? 'var(--good)' : index < 3 ? 'var(--gold)' : 'var(--bad)',
+  }));
+  return (
+    <Panel title="Age of pending payments" hint="After 10 minutes each becomes a case">
+      <BarChart
+        {...LOOK}
+        data={data}
+        dataKey="age"
+        orientation="vertical"
+        series={[{ name: 'count', label: 'Payments', color: 'var(--good)' }]}
+        gridAxis="none"
+        withXAxis={false}
+        withBarValueLabel
+        withTooltip={false}
+        maxBarWidth={14}
+        yAxisProps={{ width: 84 }}
+        valueLabelProps={{ fill: 'var(--text)' }}
+        barChartProps={{ title: 'Pending payments by age', margin: { right: 40 } }}
+      />
+    </Panel>
+  );
+}

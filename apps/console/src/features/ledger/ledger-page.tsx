@@ -1,0 +1,98 @@
+import { Button, List, Text } from '@mantine/core';
+import type { ResponseOf } from '@naira/contract';
+import type { ReactNode } from 'react';
+import { api } from '../../api/client.ts';
+import { useAction, useRead } from '../../api/hooks.ts';
+import { useDayFilter } from '../../ui/day-filter.tsx';
+import { Page, Panel } from '../../ui/page.tsx';
+import { ErrorNotice, Loaded, Notice } from '../../ui/states.tsx';
+import { DataTable } from '../../ui/table.tsx';
+import { Money } from '../../ui/values.tsx';
+
+export function LedgerPage(): ReactNode {
+  const [day, dayFilter] = useDayFilter('At the end of');
+  return (
+    <Page title="Ledger">
+      <Audit />
+      <Panel
+        title="Trial balance"
+        hint="Debits are what we hold or have spent. Credits are what we owe or have earned."
+        actions={dayFilter}
+      >
+        <Loaded query={useRead('GET /ops/v1/ledger/trial-balance', { query: { day } })}>
+          {(balance) => <TrialBalance {...balance} />}
+        </Loaded>
+      </Panel>
+    </Page>
+  );
+}
+
+function TrialBalance({
+  accounts,
+  debitKobo,
+  creditKobo,
+}: ResponseOf<'GET /ops/v1/ledger/trial-balance'>): ReactNode {
+  const rows: Partial<Record<'name' | 'account' | 'debit' | 'credit', ReactNode>>[] = accounts.map(
+    ({ description, account, side, balanceKobo }) => ({
+      name: description,
+      account,
+      [side]: balanceKobo === 0 ? '–' : <Money kobo={balanceKobo} />,
+    }),
+  );
+  const total = {
+    name: <b>Total</b>,
+    debit: (
+      <b>
+        <Money kobo={debitKobo} />
+      </b>
+    ),
+    credit: (
+      <b>
+        <Money kobo={creditKobo} />
+      </b>
+    ),
+  };
+  return (
+    <DataTable
+      rows={[...rows, total] as typeof rows}
+      empty=""
+      columns={[
+        { title: 'Account', cell: ({ name }) => name },
+        { title: 'Code', cell: ({ account }) => <Text c="dimmed">{account}</Text> },
+        { title: 'Debit', align: 'right', cell: ({ debit }) => debit },
+        { title: 'Credit', align: 'right', cell: ({ credit }) => credit },
+      ]}
+    />
+  );
+}
+
+/** Runs only when asked, since it reads every entry. */
+function Audit(): ReactNode {
+  const audit = useAction(() => api('GET /ops/v1/ledger/audit'));
+  return (
+    <Panel
+      title="Audit"
+      hint="Checks every balance and transaction against the entries. Payments go on meanwhile."
+      actions={
+        <Button size="xs" loading={audit.isPending} onClick={() => audit.mutate()}>
+          Run the audit
+        </Button>
+      }
+    >
+      <ErrorNotice error={audit.error} />
+      {audit.data?.ok && <Notice tone="good">The books are sound.</Notice>}
+      {audit.data?.ok === false && (
+        <>
+          <Notice tone="bad">
+            The books are not sound. Consider pausing payments under Settings, and call an engineer.
+          </Notice>
+          <List size="sm">
+            {audit.data.problems.map((problem) => (
+              <List.Item key={problem}>{problem}</List.Item>
+            ))}
+          </List>
+        </>
+      )}
+    </Panel>
+  );
+}

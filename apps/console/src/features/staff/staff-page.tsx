@@ -1,0 +1,58 @@
+import { Anchor, Code, Text } from '@mantine/core';
+import type { Colleague } from '@naira/contract';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { usePages } from '../../api/hooks.ts';
+import { Page, Panel } from '../../ui/page.tsx';
+import { StatusBadge } from '../../ui/status-badge.tsx';
+import { type Column, PagedTable } from '../../ui/table.tsx';
+import { inWords } from '../../ui/values.tsx';
+import { AddMember, MemberActions } from './member-actions.tsx';
+
+const COLUMNS: Column<Colleague>[] = [
+  {
+    title: 'Name',
+    cell: ({ id, name }) => (
+      <Anchor component={Link} to={`/staff-log/${id}`}>
+        {name}
+      </Anchor>
+    ),
+  },
+  { title: 'Email', cell: ({ email }) => email },
+  { title: 'Role', cell: ({ role }) => inWords(role) },
+  { title: 'Status', cell: ({ status }) => <StatusBadge status={status} /> },
+  { title: 'Sign-in', cell: (member) => <SignInState {...member} /> },
+  {
+    title: 'Actions',
+    align: 'right',
+    cell: (member) => member.status !== 'removed' && <MemberActions {...member} />,
+  },
+];
+
+export function StaffPage(): ReactNode {
+  return (
+    <Page
+      title="Staff"
+      hint="A new person needs both halves of a setup code: one from the administrator who asked, one from the one who approved."
+      actions={<AddMember />}
+    >
+      <Panel>
+        <PagedTable pages={usePages('GET /ops/v1/staff')} columns={COLUMNS} empty="No staff" />
+      </Panel>
+    </Page>
+  );
+}
+
+function SignInState({ setupHalf, status, hasAuthenticator }: Colleague): ReactNode {
+  if (setupHalf)
+    return (
+      <>
+        Give them the {setupHalf.position} half: <Code>{setupHalf.code}</Code>
+      </>
+    );
+  return (
+    status === 'active' && (
+      <Text c="dimmed">{hasAuthenticator ? 'With an authenticator' : 'No authenticator yet'}</Text>
+    )
+  );
+}
