@@ -28,6 +28,7 @@ export * from './requery-schedule.ts';
 export * from './sandbox-values.ts';
 export * from './savings-interest.ts';
 export * from './savings-plans.ts';
+export * from './staff-password.ts';
 export * from './transfer-limits.ts';
 export * from './typed-code.ts';
 export * from './typed-text.ts';
