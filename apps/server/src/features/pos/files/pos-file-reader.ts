@@ -1,0 +1,24 @@
+// The program that reads one POS file, in a process of its own. See read-apart.ts.
+import { Refusal } from '@naira/contract';
+import type { ReaderAnswer, ReaderTask } from './read-apart.ts';
+import { READERS } from './read-file.ts';
+
+const ROWS_A_BATCH = 1000;
+
+async function answer({ kind, bytes }: ReaderTask): Promise<ReaderAnswer> {
+  try {
+    const { rows, ...rest } = await READERS[kind](bytes);
+    const batches = Array.from({ length: Math.ceil(rows.length / ROWS_A_BATCH) }, (_, index) =>
+      JSON.stringify(rows.slice(index * ROWS_A_BATCH, (index + 1) * ROWS_A_BATCH)),
+    );
+    return { ...rest, batches };
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return { code: error.code, message: error.message };
+  }
+}
+
+process.once(
+  'message',
+  (task: ReaderTask) => void answer(task).then((reply) => process.send?.(reply, () => process.exit())),
+);

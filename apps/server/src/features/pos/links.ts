@@ -1,0 +1,171 @@
+import { type BodyOf, Refusal } from '@naira/contract';
+import { MOST_TERMINALS, addDays, parseSerial, parseTerminalId, plainText } from '@naira/rules';
+import { sql } from 'kysely';
+import { readCustomer } from '../../identity/customers.ts';
+import type { Books } from '../../ledger/books.ts';
+import { notify } from '../../operations/notify.ts';
+import { newId } from '../../platform/ids.ts';
+import type { TerminalRow } from './schema.ts';
+import { EARLIEST_DAY, LATEST_DAY, posChanged, readTerminal } from './terminal-rows.ts';
+
+type Codes = Pick<TerminalRow, 'serial' | 'terminalId'>;
+
+/** Links change seldom, and one change reads several rows, so they take turns. */
+async function lockLinks(books: Books): Promise<void> {
+  await sql`select pg_advisory_xact_lock(hashtext('pos links'))`.execute(books.db);
+}
+
+/** Anyone can read a serial number, so a request neither grants anything nor keeps the real owner out. */
+export async function requestLink(
+  books: Books,
+  userId: string,
+  typed: BodyOf<'POST /v1/pos/terminals'>,
+): Promise<TerminalRow> {
+  const codes = parseCodes(typed);
+  await lockLinks(books);
+  await requireOpenAccount(books, userId);
+  const rivals = await openLinksTo(books, codes);
+  const own = rivals.find((link) => link.userId === userId);
+  if (own?.serial === codes.serial && own.terminalId === codes.terminalId) return own;
+  if (own) throw new Refusal('conflict', `You already added this as "${own.label}". Unlink that first.`);
+  requireFree(rivals);
+
+  const held = await books.db
+    .selectFrom('posTerminals')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('status', '!=', 'unlinked')
+    .execute();
+  if (held.length >= MOST_TERMINALS) {
+    throw new Refusal('limit_exceeded', `You can have at most ${MOST_TERMINALS} terminals.`);
+  }
+  posChanged(books, [userId]);
+  const label = plainText(typed.label) || `POS ${codes.terminalId}`;
+  return books.db
+    .insertInto('posTerminals')
+    .values({ ...codes, id: newId(books.now), userId, label, status: 'pending_link', createdAt: books.now })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function decideLink(
+  books: Books,
+  id: string,
+  { approve, note }: { approve: boolean; note: string },
+): Promise<TerminalRow> {
+  await lockLinks(books);
+  const link = await readTerminal(books.db, { id });
+  if (link.status !== 'pending_link') throw new Refusal('conflict', 'This request is no longer waiting.');
+  if (!approve) return endLink(books, id, note.trim() || 'We could not confirm that this terminal is yours.');
+
+  await requireOpenAccount(books, link.userId);
+  const rivals = (await openLinksTo(books, link)).filter((rival) => rival.id !== id);
+  requireFree(rivals);
+  for (const rival of rivals)
+    await endLink(books, rival.id, 'The terminal was confirmed as belonging to someone else.');
+
+  // Today's takings go to whoever holds the link last today.
+  const earlier = await books.db
+    .updateTable('posTerminals')
+    .set({ lastDay: sql`least(last_day, ${addDays(books.today, -1)})` })
+    .where('terminalId', '=', link.terminalId)
+    .where('lastDay', 'is not', null)
+    .returning('userId')
+    .execute();
+  posChanged(
+    books,
+    earlier.map((holder) => holder.userId),
+  );
+  tell(books, link, 'Terminal linked', 'is linked. Its takings are paid into your balance at 00:30.');
+  return saveLink(books, link, {
+    status: 'active',
+    linkedAt: books.now,
+    firstDay: earlier.length === 0 ? EARLIEST_DAY : books.today,
+    lastDay: LATEST_DAY,
+  });
+}
+
+/** A `note` is staff's reason. Days already traded stay with the link, and are still paid. */
+export async function endLink(books: Books, id: string, note: string | null = null): Promise<TerminalRow> {
+  await lockLinks(books);
+  const link = await readTerminal(books.db, { id });
+  if (link.status === 'unlinked') return link;
+  const wasActive = link.status === 'active';
+  if (wasActive)
+    tell(
+      books,
+      link,
+      'Terminal unlinked',
+      `is unlinked. ${note ?? 'Takings after today will not be paid to you.'}`,
+    );
+  else if (note) tell(books, link, 'Terminal not linked', `was not linked. ${note}`);
+  return saveLink(books, link, {
+    status: 'unlinked',
+    note,
+    unlinkedAt: books.now,
+    lastDay: wasActive ? books.today : null,
+  });
+}
+
+export function saveLink(
+  books: Books,
+  { id, userId }: TerminalRow,
+  changes: Partial<TerminalRow>,
+): Promise<TerminalRow> {
+  posChanged(books, [userId]);
+  return books.db
+    .updateTable('posTerminals')
+    .set(changes)
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+function parseCodes(typed: Codes): Codes {
+  const [serial, terminalId] = [parseSerial(typed.serial), parseTerminalId(typed.terminalId)];
+  if (!serial) {
+    throw new Refusal('invalid_input', 'Enter the letters and digits of the serial number.', {
+      field: 'serial',
+    });
+  }
+  if (!terminalId) {
+    throw new Refusal('invalid_input', 'A terminal ID is letters and digits, usually 8.', {
+      field: 'terminalId',
+    });
+  }
+  return { serial, terminalId };
+}
+
+function openLinksTo(books: Books, { serial, terminalId }: Codes): Promise<TerminalRow[]> {
+  return books.db
+    .selectFrom('posTerminals')
+    .selectAll()
+    .where((where) => where.or({ serial, terminalId }))
+    .where('status', '!=', 'unlinked')
+    .execute();
+}
+
+function requireFree(links: TerminalRow[]): void {
+  if (links.some((link) => link.status === 'active')) {
+    throw new Refusal(
+      'conflict',
+      'This terminal is linked to another account. If it is yours, chat with support.',
+    );
+  }
+}
+
+async function requireOpenAccount(books: Books, userId: string): Promise<void> {
+  if ((await readCustomer(books.db, userId)).deletionRequestedAt) {
+    throw new Refusal('account_frozen', 'The account is being deleted, so it cannot link a terminal.');
+  }
+}
+
+function tell(books: Books, { id, userId, terminalId }: TerminalRow, title: string, news: string): void {
+  notify(books, {
+    userId,
+    title,
+    text: `POS terminal ${terminalId} ${news}`,
+    link: `/pos/${id}`,
+    channels: ['sms'],
+  });
+}
