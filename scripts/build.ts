@@ -26,7 +26,8 @@ const PARTS: Record<string, Part> = {
 async function bundleServer(): Promise<void> {
   rmSync('dist/chunks', { recursive: true, force: true });
   await build({
-    entryPoints: ['apps/server/src/cli.ts'],
+    entryPoints: ['apps/server/src/cli.ts', 'apps/server/src/features/pos/files/pos-file-reader.ts'],
+    entryNames: '[name]',
     outdir: 'dist',
     chunkNames: 'chunks/[name]-[hash]',
     bundle: true,

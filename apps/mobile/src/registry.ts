@@ -1,5 +1,6 @@
 import { checkout } from './checkout';
 import { bills } from './features/bills';
+import { business } from './features/business';
 import { chat } from './features/chat';
 import { dataCopy } from './features/data-copy';
 import { deletion } from './features/deletion';
@@ -28,6 +29,7 @@ export const FEATURES: readonly Feature[] = [
   rewards,
   vault,
   loans,
+  business,
   chat,
   notifications,
   dataCopy,

@@ -13,6 +13,7 @@ import { home } from './features/home/home.ts';
 import { loans } from './features/loans/loans.ts';
 import { notifications } from './features/notifications/notifications.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
+import { pos } from './features/pos/pos.ts';
 import { reports } from './features/reports/reports.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { safeguards } from './features/safeguards/safeguards.ts';
@@ -53,6 +54,7 @@ export const FEATURES: readonly Feature[] = [
   home,
   notifications,
   paymentEvents,
+  pos,
   reports,
   rewards,
   safeguards,

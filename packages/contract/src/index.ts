@@ -24,6 +24,8 @@ export * from './routes/loans.ts';
 export * from './routes/notifications.ts';
 export * from './routes/reports.ts';
 export * from './routes/rewards.ts';
+export * from './routes/pos.ts';
+export * from './routes/pos-staff.ts';
 export * from './routes/sandbox.ts';
 export * from './routes/sessions.ts';
 export * from './routes/staff.ts';

@@ -17,6 +17,8 @@ import { loanRoutes } from './routes/loans.ts';
 import { notificationRoutes } from './routes/notifications.ts';
 import { reportRoutes } from './routes/reports.ts';
 import { rewardRoutes } from './routes/rewards.ts';
+import { posRoutes } from './routes/pos.ts';
+import { posStaffRoutes } from './routes/pos-staff.ts';
 import { sandboxRoutes } from './routes/sandbox.ts';
 import { sessionRoutes } from './routes/sessions.ts';
 import { staffRoutes } from './routes/staff.ts';
@@ -46,6 +48,8 @@ export const ROUTES = {
   ...notificationRoutes,
   ...reportRoutes,
   ...rewardRoutes,
+  ...posRoutes,
+  ...posStaffRoutes,
   ...sandboxRoutes,
   ...sessionRoutes,
   ...staffRoutes,

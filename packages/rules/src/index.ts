@@ -23,6 +23,7 @@ export * from './names.ts';
 export * from './parse-naira.ts';
 export * from './phone.ts';
 export * from './pin.ts';
+export * from './pos.ts';
 export * from './referrals.ts';
 export * from './requery-schedule.ts';
 export * from './sandbox-values.ts';

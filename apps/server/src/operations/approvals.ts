@@ -28,6 +28,8 @@ export interface GuardedAction<Payload> {
     payload: Payload,
     decision: { requestedBy: string; approvedBy: string; reason: string },
   ): Promise<void> | void;
+  /** Clears away whatever was prepared for it, when it is declined. */
+  decline?(books: Books, payload: Payload, note: string): Promise<void>;
 }
 
 export interface Proposal<Payload> extends Pick<ApprovalRow, 'subject' | 'summary' | 'reason'> {

@@ -16,6 +16,7 @@ export interface Settings extends StorageSettings {
   /** The current root secret, then any earlier ones that stored data may still be under. */
   walletSecrets: [string, ...string[]];
   webhookSecret: string;
+  posWebhookSecret: string;
   sandboxKey: string | undefined;
   /** Where customers reach the server, without a closing slash. */
   publicUrl: string | undefined;
@@ -41,6 +42,7 @@ export function readSettings(env: Environment, dataDir: string): Settings {
     mode,
     walletSecrets: [secret('WALLET_SECRET'), ...commaList(env.WALLET_PREVIOUS_SECRETS)],
     webhookSecret: secret('WEBHOOK_SECRET'),
+    posWebhookSecret: secret('POS_WEBHOOK_SECRET'),
     sandboxKey: secret('SANDBOX_KEY'),
     publicUrl: env.PUBLIC_URL?.replace(/\/+$/, '') || undefined,
     webOrigins: commaList(env.WEB_ORIGINS),

@@ -7,6 +7,7 @@ import { signWebhook } from '../platform/http/webhook-signature.ts';
 export const TEST_SECRETS = {
   WALLET_SECRET: 'wallet-secret-for-tests-only-0123456789',
   WEBHOOK_SECRET: 'webhook-secret-for-tests-only-0123456789',
+  POS_WEBHOOK_SECRET: 'pos-webhook-secret-for-tests-only-0123456789',
   SANDBOX_KEY: 'sandbox-key-for-tests-only-0123456789',
 };
 

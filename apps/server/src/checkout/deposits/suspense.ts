@@ -1,5 +1,6 @@
 import { formatNaira } from '@naira/rules';
 import { sql } from 'kysely';
+import type { SharedAccount } from '../../ledger/accounts.ts';
 import { type AuditCheck, signedEntries } from '../../ledger/audit.ts';
 import type { Books } from '../../ledger/books.ts';
 import { openCase } from '../../operations/cases.ts';
@@ -9,14 +10,15 @@ import type { SuspenseDepositRow } from './schema.ts';
 /** Money from another bank, confirmed by the provider. */
 export type Deposit = Omit<SuspenseDepositRow, 'id' | 'createdAt' | 'releasedAt'>;
 
-export async function holdInSuspense(books: Books, deposit: Deposit): Promise<void> {
+export async function holdInSuspense(
+  books: Books,
+  deposit: Deposit,
+  from: SharedAccount = 'provider_float',
+): Promise<void> {
   const id = newId(books.now);
   // A second copy fails on the unique reference, and is seen as a repeat when it is tried again alone.
   books.atCommit.insert('suspenseDeposits', { ...deposit, id, createdAt: books.now });
-  books.post(
-    { id, userId: null },
-    { from: 'provider_float', to: 'suspense', amountKobo: deposit.amountKobo },
-  );
+  books.post({ id, userId: null }, { from, to: 'suspense', amountKobo: deposit.amountKobo });
   const summary = `${formatNaira(deposit.amountKobo)} arrived for ${deposit.accountNumber}, which is not an open account.`;
   await openCase(books, { kind: 'suspense', subject: id, summary });
 }
