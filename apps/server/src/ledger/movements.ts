@@ -78,6 +78,7 @@ function recordTransaction(
     providerReference: given.providerReference ?? null,
     verificationCode: randomCode(VERIFICATION_CODE_LENGTH),
     counterparty: given.counterparty,
+    counterpartyId: given.counterpartyId ?? null,
     billerCode: given.billerCode ?? null,
     productCode: given.productCode ?? null,
     customerId: given.customerId ?? null,

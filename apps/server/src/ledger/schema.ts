@@ -43,6 +43,8 @@ export interface TransactionRow {
   providerReference: string | null;
   verificationCode: string;
   counterparty: Counterparty;
+  /** Set when the other side is a customer too. */
+  counterpartyId: string | null;
   billerCode: string | null;
   productCode: string | null;
   customerId: string | null;
@@ -106,6 +108,7 @@ create table transactions (
   provider_reference text collate "C",
   verification_code text collate "C" not null unique,
   counterparty jsonb not null,
+  counterparty_id uuid,
   biller_code text,
   product_code text,
   customer_id text,

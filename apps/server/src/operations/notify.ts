@@ -14,6 +14,8 @@ export interface Notice {
   text: string;
   /** The app's path for the thing that it is about, such as `/transactions/<id>`. */
   link?: string;
+  /** Another customer whom the text names. The notice is erased when they are. */
+  mentionedId?: string | null;
   /** Besides the app's own list. */
   channels?: Channel[];
   isSecret?: boolean;
@@ -29,6 +31,7 @@ export function notify(work: Work, { userId, channels = [], isSecret = false, ..
     text: isSecret ? work.context.keys.seal(notice.text) : notice.text,
     isSecret,
     link: notice.link ?? null,
+    mentionedId: notice.mentionedId ?? null,
     channels,
     unsent: channels,
     attempts: 0,

@@ -73,6 +73,7 @@ export interface OutboxRow {
   /** The text is encrypted, and is shown neither to staff nor in the app. */
   isSecret: boolean;
   link: string | null;
+  mentionedId: string | null;
   channels: Channel[];
   unsent: Channel[];
   attempts: number;
@@ -138,6 +139,7 @@ create table outbox (
   text text not null,
   is_secret boolean not null,
   link text,
+  mentioned_id uuid,
   channels text[] not null,
   unsent text[] not null,
   attempts integer not null,
@@ -146,6 +148,7 @@ create table outbox (
   created_at timestamptz not null
 );
 create index on outbox (user_id, id);
+create index on outbox (mentioned_id) where mentioned_id is not null;
 create index on outbox (phone, id) where phone is not null;
 create index on outbox (next_attempt_at) where next_attempt_at is not null;
 create index on outbox (id) where failure is not null;

@@ -11,6 +11,7 @@ export const alerts: Feature = {
       const { id, userId } = transaction;
       notify(books, {
         userId,
+        mentionedId: transaction.counterpartyId,
         link: `/transactions/${id}`,
         channels: ['sms', 'email'],
         ...describe(transaction, books.wallet(userId).balanceKobo),

@@ -5,12 +5,10 @@ import { queueChanged } from '../../operations/queues.ts';
 import { failedMessagesQueue } from '../../operations/send-messages.ts';
 import { toJson } from '../../platform/database/tables.ts';
 import { randomCode } from '../../platform/ids.ts';
-import { sealRecord } from './sealed-record.ts';
+import { ERASED, sealRecord } from './sealed-record.ts';
 import type { DeletionRow } from './schema.ts';
 
-const ERASED = 'Erased';
-
-/** Seals who the customer was, and removes them from everything but the ledger. */
+/** Seals who the customer was, and removes them from everything else. */
 export async function eraseCustomer(books: Books, deletion: DeletionRow): Promise<void> {
   const { db, context } = books;
   const user = await readCustomer(db, deletion.userId);
@@ -38,7 +36,7 @@ async function eraseOperations(books: Books, { id: userId, phone }: UserRow): Pr
   const { db } = books;
   await db
     .deleteFrom('outbox')
-    .where((where) => where.or({ userId, phone }))
+    .where((where) => where.or({ userId, phone, mentionedId: userId }))
     .execute();
   await db
     .updateTable('cases')

@@ -78,6 +78,27 @@ async function liveALittle(customer: TestCustomer) {
     params: { id },
     body: { clientId: randomUUID(), text: 'Efosa rang', isNote: true },
   });
+  const borrower = await server.customer({ balanceKobo: naira(50_000), ageDays: 60 });
+  const loan = await borrower.api('POST /v1/loans', {
+    body: {
+      ...borrower.pay(),
+      amountKobo: naira(5000),
+      tenorMonths: 1,
+      reason: 'Stock',
+      guarantorPhones: [phone],
+    },
+  });
+  const [request] = (await api('GET /v1/guarantor-requests')).items;
+  await api('POST /v1/guarantor-requests/:id/response', {
+    params: { id: request!.id },
+    body: { pin: customer.pin, accept: true },
+  });
+  await (
+    await server.staff()
+  ).api('POST /ops/v1/loans/:id/decision', {
+    params: { id: loan.id },
+    body: { approve: false, note: 'Too early.' },
+  });
   await server.api('POST /v1/auth/password-reset', { body: { phone } });
 }
 
@@ -97,8 +118,14 @@ beforeAll(async () => {
   await decideDeletion(staff, deletionId);
 }, 60_000);
 
-test("no trace of a deleted customer's profile is left outside the ledger", async () => {
+test("no trace of a deleted customer's profile is left, but in the ledger of those who dealt with them", async () => {
   expect(await tablesHolding(TRACES)).toEqual(['transactions']);
+  const theirs = await server.context.db
+    .selectFrom('transactions')
+    .selectAll()
+    .where('userId', '=', efosa.id)
+    .execute();
+  expect(JSON.stringify(theirs)).not.toMatch(/efosa|8095550123/i);
   const files = await server.context.db
     .selectFrom('files')
     .select('purpose')
@@ -128,6 +155,7 @@ test('only an administrator can open the sealed record, and the reason is logged
     identityChecks: [{ birthDate: IDENTITY.birthDate }],
     files: [{ purpose: 'selfie' }],
   });
+  expect(JSON.stringify(record)).toContain('1000000004');
   expect(await tablesHolding(['Court order 12'])).toEqual(['staff_log']);
 });
 
@@ -144,12 +172,6 @@ test('the sealed record lasts five years, and then it is destroyed', async () =>
   });
   expect(await refusalOf(opening)).toMatchObject({ code: 'not_found' });
   expect(await tablesHolding([selfieId])).toEqual([]);
-  const theirs = await server.context.db
-    .selectFrom('transactions')
-    .selectAll()
-    .where('userId', '=', efosa.id)
-    .execute();
-  expect(JSON.stringify(theirs)).not.toMatch(/efosa|8095550123/i);
 });
 
 test('a deleted customer can rejoin with the same phone and BVN, as somebody new', async () => {

@@ -25,8 +25,6 @@ export async function followReturnedMoney(books: Books): Promise<void> {
       );
       continue;
     }
-    // The refund's alert is written at the commit, and would name a customer who has been erased.
-    books.afterCommit(() => books.context.db.deleteFrom('outbox').where('userId', '=', userId).execute());
     for (const { id, amountKobo } of returned.filter((payment) => payment.userId === userId)) {
       const summary = `${formatNaira(amountKobo)} came back to a deleted account and is owed to its holder. An administrator can open the sealed record to reach them.`;
       await openCase(books, {

@@ -1,13 +1,15 @@
 import { HOUR_MS, inLagos } from '@naira/rules';
-import { sql } from 'kysely';
 import type { UserRow } from '../../identity/schema.ts';
 import type { Books } from '../../ledger/books.ts';
 import { readWallet } from '../../ledger/wallets.ts';
 import type { Context } from '../../platform/context.ts';
+import { toJson } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/due-work.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { type Work, transact } from '../../platform/work.ts';
 import type { DeletionRow } from './schema.ts';
+
+export const ERASED = 'Erased';
 
 const SEALED_YEARS = 5;
 const IDENTITY_PURPOSES = ['selfie', 'id_photo', 'signature'];
@@ -36,7 +38,11 @@ export async function sealRecord(books: Books, { id, userId }: DeletionRow, user
       status: 'completed',
       decidedAt: now,
       sealedRecord: context.keys.seal(
-        JSON.stringify({ ...record, identityChecks: await takeIdentityChecks(books, userId) }),
+        JSON.stringify({
+          ...record,
+          identityChecks: await takeIdentityChecks(books, userId),
+          transactions: await takeTransactionDetails(books, userId),
+        }),
       ),
       sealedUntil: inLagos(now).plus({ years: SEALED_YEARS }).toJSDate(),
     })
@@ -60,6 +66,22 @@ async function takeIdentityChecks({ db, context }: Books, userId: string): Promi
     ...check,
     birthDate: sealedBirthDate && context.keys.open(sealedBirthDate),
   }));
+}
+
+/** The amounts stay in the ledger, so that the books still balance; whom they went to and why does not. */
+async function takeTransactionDetails({ db }: Books, userId: string): Promise<object[]> {
+  const details = await db
+    .selectFrom('transactions')
+    .select(['id', 'createdAt', 'amountKobo', 'counterparty', 'customerId', 'narration'])
+    .where('userId', '=', userId)
+    .orderBy('id')
+    .execute();
+  await db
+    .updateTable('transactions')
+    .set({ counterparty: toJson({ name: ERASED }), customerId: null, narration: '', sealedDelivery: null })
+    .where('userId', '=', userId)
+    .execute();
+  return details;
 }
 
 export async function openRecord({ db, context: { keys } }: Work, deletion: DeletionRow): Promise<object> {
@@ -94,7 +116,6 @@ export const destroySealedRecords: Job<Context> = {
     }),
 };
 
-/** The amounts stay, so that the books still balance; whom they went to and why does not. */
 async function destroyRecord(
   { db }: Work,
   { id, userId }: Pick<DeletionRow, 'id' | 'userId'>,
@@ -106,9 +127,4 @@ async function destroyRecord(
     .execute();
   await db.updateTable('users').set({ identityHash: null }).where('id', '=', userId).execute();
   await db.deleteFrom('files').where('userId', '=', userId).execute();
-  await db
-    .updateTable('transactions')
-    .set({ counterparty: sql`'{"name": "Erased"}'`, narration: '', customerId: null, sealedDelivery: null })
-    .where('userId', '=', userId)
-    .execute();
 }

@@ -71,6 +71,7 @@ async function noteAcceptance(books: Books, loan: LoanRow, guarantor: UserRow): 
   else loanChanged(books, loan);
   tellBorrower(books, loan, {
     title: 'Guarantor accepted',
+    mentionedId: guarantor.id,
     text: `${fullName(guarantor)} will guarantee your loan. ${isLast ? 'We are now reviewing it.' : 'Your other guarantor has yet to answer.'}`,
     channels: [],
   });

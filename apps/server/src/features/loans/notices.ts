@@ -5,7 +5,7 @@ import { type Notice, notify } from '../../operations/notify.ts';
 import { readRequests } from './loan-rows.ts';
 import type { LoanRow } from './schema.ts';
 
-type Wording = Pick<Notice, 'title' | 'text' | 'channels'>;
+type Wording = Pick<Notice, 'title' | 'text' | 'channels' | 'mentionedId'>;
 
 export function tellBorrower(books: Books, loan: LoanRow, wording: Wording): void {
   notify(books, { channels: ['sms'], ...wording, userId: loan.userId, link: `/loans/${loan.id}` });
@@ -22,6 +22,11 @@ export async function tellGuarantors(
   for (const { guarantorId, status } of await readRequests(books.db, loan.id)) {
     books.changed(guarantorId, ['guarantor-requests', 'home']);
     if (status === 'pending' || status === 'accepted')
-      notify(books, { ...wording, userId: guarantorId, link: '/guarantor-requests' });
+      notify(books, {
+        ...wording,
+        userId: guarantorId,
+        mentionedId: loan.userId,
+        link: '/guarantor-requests',
+      });
   }
 }

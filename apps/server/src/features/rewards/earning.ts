@@ -59,6 +59,7 @@ export async function reviewReferral(books: Books, refereeId: string): Promise<v
     userId: earned.referrerId,
     title: `You earned ${formatNairaShort(commissionKobo)}`,
     text: `You earned ${formatNairaShort(commissionKobo)} for inviting ${nameWithInitial(referee)} to Naira Wallet. Find it in Rewards.`,
+    mentionedId: refereeId,
     link: '/rewards',
     channels: ['sms'],
   });

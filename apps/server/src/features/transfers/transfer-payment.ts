@@ -39,7 +39,10 @@ function planWalletTransfer(payee: WalletPayee, details: TransferDetails): Payme
       if ((await readCustomer(books.db, payee.userId)).deletionRequestedAt) throw noSuchCustomer();
       return {
         flow: { to: 'internal_clearing' },
-        transaction: priceTransfer(books, payer, details, payee.counterparty),
+        transaction: {
+          ...priceTransfer(books, payer, details, payee.counterparty),
+          counterpartyId: payee.userId,
+        },
         onRecorded({ amountKobo, narration, category }) {
           const counterparty = walletCounterparty(payer);
           creditWallet(books, 'internal_clearing', {
@@ -49,6 +52,7 @@ function planWalletTransfer(payee: WalletPayee, details: TransferDetails): Payme
             amountKobo,
             narration,
             counterparty,
+            counterpartyId: payer.id,
           });
         },
       };
