@@ -15,9 +15,9 @@ export const answerTo = ({ challengeId, sandboxCode = '' }: Challenge): CodeAnsw
 });
 
 export function selfiePng(): Promise<Buffer> {
-  const face = `<svg xmlns="http://www.w3.org/2000/svg" width="300" height="400"><path d="M0 0h300v400H0z" fill="#cde"/>
-    <circle cx="150" cy="160" r="75" fill="#754"/><circle cx="150" cy="400" r="150" fill="#265"/></svg>`;
-  return sharp(Buffer.from(face)).png().toBuffer();
+  return sharp({ create: { width: 300, height: 400, channels: 3, background: '#754' } })
+    .png()
+    .toBuffer();
 }
 
 export async function selfieForm(): Promise<FormData> {

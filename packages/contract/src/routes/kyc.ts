@@ -18,17 +18,20 @@ import { User } from './sessions.ts';
 export const IdType = OneOf(['bvn', 'nin']);
 export type IdType = Static<typeof IdType>;
 
+/** `checking` waits for the identity provider, `in_review` for staff, and `approved` for the account number. */
+const KycStep = OneOf(['checking', 'in_review', 'approved', 'verified', 'rejected']);
+
 const reviewFields = {
   id: Id,
   userId: Id,
   name: Type.String(),
   phone: Type.String(),
-  isWaiting: Type.Boolean(),
   createdAt: Instant,
 };
 
 export const KycReview = Closed({
   ...reviewFields,
+  step: KycStep,
   idType: Nullable(IdType),
   idLast4: Type.String(),
   birthDate: Nullable(LagosDay),
@@ -41,6 +44,7 @@ export type KycReview = Static<typeof KycReview>;
 /** A request to restore access to an account, made while signed out. */
 export const IdentityReview = Closed({
   ...reviewFields,
+  isWaiting: Type.Boolean(),
   newPhone: Nullable(Type.String()),
   /** Whether the BVN or NIN given is the account's. Null if either is missing. */
   idNumberMatches: Nullable(Type.Boolean()),
@@ -80,6 +84,12 @@ export const kycRoutes = {
     access: 'operations',
     body: Verdict,
     response: Done,
+  },
+  'GET /ops/v1/customers/:id/kyc': {
+    summary: "A customer's identity checks, newest first",
+    access: 'support',
+    query: Closed(pageFields),
+    response: Page(KycReview),
   },
   'POST /ops/v1/customers/:id/kyc-review': {
     summary: 'Return a verified customer to pending, for review',

@@ -33,9 +33,11 @@ function Check({ id }: { id: string }): ReactNode {
         <>
           <Panel
             title={<CustomerLink id={check.userId} name={check.name} />}
-            actions={check.isWaiting ? <Decisions check={check} /> : <StatusBadge status="decided" />}
+            actions={
+              check.step === 'in_review' ? <Decisions check={check} /> : <StatusBadge status={check.step} />
+            }
           >
-            {check.isWaiting && check.note && <Notice>{check.note}</Notice>}
+            {check.note && <Notice>{check.note}</Notice>}
             <Facts
               of={{
                 Phone: formatPhone(check.phone),

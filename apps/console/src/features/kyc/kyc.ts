@@ -1,5 +1,6 @@
 import { ScanFace } from 'lucide-react';
 import type { ConsoleFeature } from '../../feature.ts';
+import { CustomerChecks } from './customer-checks.tsx';
 import { IdentityReview } from './identity-review.tsx';
 import { KycPage } from './kyc-page.tsx';
 
@@ -12,5 +13,6 @@ export const kyc: ConsoleFeature = {
       nav: { section: 'Queues', icon: ScanFace, queues: ['kyc'] },
     },
   ],
+  customerPanels: [{ title: 'Identity', Component: CustomerChecks }],
   caseKinds: { recovery: { title: 'Account recovery', Component: IdentityReview } },
 };

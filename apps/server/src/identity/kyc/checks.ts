@@ -4,6 +4,7 @@ import { notify } from '../../operations/notify.ts';
 import { type StaffQueue, queueChanged } from '../../operations/queues.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { newId } from '../../platform/ids.ts';
+import type { Keys } from '../../platform/keys.ts';
 import { readCustomer, updateCustomer } from '../customers.ts';
 import type { KycCheckRow } from './schema.ts';
 
@@ -60,6 +61,20 @@ export async function returnToReview(books: Books, userId: string, note: string)
     .execute();
   await updateCustomer(books, userId, { kycStatus: 'pending' });
   queueChanged(books, kycQueue.name);
+}
+
+/** For the customer's copy of their data, and for the sealed record that outlives a deletion. */
+export async function checksOnRecord(db: Db, keys: Keys, userId: string): Promise<object[]> {
+  const checks = await db
+    .selectFrom('kycChecks')
+    .select(['idType', 'idLast4', 'step', 'sealedBirthDate', 'createdAt'])
+    .where('userId', '=', userId)
+    .orderBy('id')
+    .execute();
+  return checks.map(({ sealedBirthDate, ...check }) => ({
+    ...check,
+    birthDate: sealedBirthDate && keys.open(sealedBirthDate),
+  }));
 }
 
 function lastVerifiedCheck(db: Db, userId: string): Promise<KycCheckRow | undefined> {

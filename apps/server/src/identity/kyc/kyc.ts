@@ -2,8 +2,8 @@ import { queueChanged } from '../../operations/queues.ts';
 import type { Feature } from '../../platform/context.ts';
 import { route } from '../../platform/http/route.ts';
 import { retryChecks } from './advance-check.ts';
-import { CLOSED, kycQueue } from './checks.ts';
-import { OPEN_STEPS, kycSchema } from './schema.ts';
+import { checksOnRecord, kycQueue } from './checks.ts';
+import { kycSchema } from './schema.ts';
 import { kycStaffRoutes } from './staff-routes.ts';
 import { submitCheck } from './submit-check.ts';
 
@@ -16,26 +16,8 @@ export const kyc: Feature = {
   dueWork: [retryChecks],
   queues: [kycQueue],
   async erase(books, userId) {
-    const checks = books.db.updateTable('kycChecks').where('userId', '=', userId);
-    await checks
-      .set({ ...CLOSED, step: 'rejected' })
-      .where('step', 'in', OPEN_STEPS)
-      .execute();
-    await checks.set({ note: null }).execute();
+    await books.db.deleteFrom('kycChecks').where('userId', '=', userId).execute();
     queueChanged(books, kycQueue.name);
   },
-  async exportData({ db, keys }, userId) {
-    const checks = await db
-      .selectFrom('kycChecks')
-      .select(['idType', 'idLast4', 'step', 'sealedBirthDate', 'createdAt'])
-      .where('userId', '=', userId)
-      .orderBy('id')
-      .execute();
-    return {
-      identityChecks: checks.map(({ sealedBirthDate, ...check }) => ({
-        ...check,
-        birthDate: sealedBirthDate && keys.open(sealedBirthDate),
-      })),
-    };
-  },
+  exportData: async ({ db, keys }, userId) => ({ identityChecks: await checksOnRecord(db, keys, userId) }),
 };

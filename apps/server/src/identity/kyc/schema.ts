@@ -1,4 +1,4 @@
-import type { IdType } from '@naira/contract';
+import type { IdType, KycReview } from '@naira/contract';
 
 declare module '../../platform/database/tables.ts' {
   interface Tables {
@@ -6,15 +6,11 @@ declare module '../../platform/database/tables.ts' {
   }
 }
 
-/** `checking` waits for the identity provider, `in_review` for staff, and `approved` for the account number. */
-export type KycStep = 'checking' | 'in_review' | 'approved' | 'verified' | 'rejected';
-export const OPEN_STEPS: KycStep[] = ['checking', 'in_review', 'approved'];
-
-/** One attempt to verify a customer. It is an identity record, so it outlives the profile. */
+/** One attempt to verify a customer. */
 export interface KycCheckRow {
   id: string;
   userId: string;
-  step: KycStep;
+  step: KycReview['step'];
   idType: IdType | null;
   idLast4: string;
   identityHash: string;

@@ -35,6 +35,15 @@ export const kycStaffRoutes = [
     present(context, await readCheck(context.db, params.id)),
   ),
 
+  route('GET /ops/v1/customers/:id/kyc', (context, { params, query }) =>
+    pageOf(
+      namedChecks(context.db).where('userId', '=', params.id),
+      query,
+      (check) => present(context, check),
+      { idColumn: 'kycChecks.id' },
+    ),
+  ),
+
   route('POST /ops/v1/kyc/:id/decision', async (context, { staff, params, body: { approve, note } }) => {
     const check = await readCheck(context.db, params.id);
     const { userId } = check;
@@ -105,7 +114,7 @@ function present({ keys }: Context, check: NamedCheck): KycReview {
     note,
     name: fullName(check),
     birthDate: sealedBirthDate && keys.open(sealedBirthDate),
-    isWaiting: check.step === 'in_review',
+    step: check.step,
     createdAt: check.createdAt.toISOString(),
   };
 }

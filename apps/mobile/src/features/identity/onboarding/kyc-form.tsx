@@ -16,6 +16,7 @@ import {
   TextField,
   rule,
   toast,
+  toastError,
   useForm,
 } from '../../../ui';
 import { RULES } from '../form-rules';
@@ -34,6 +35,11 @@ const TEST_ENDINGS = {
   'Waits for staff': SANDBOX_IDENTITY_ENDINGS.waitsForStaff,
   'Is rejected': SANDBOX_IDENTITY_ENDINGS.rejected,
 };
+
+/** A number pad has no slash, so one is put in when the next part of the date begins. */
+function withSlashes(typed: string): string {
+  return typed.replace(/^(\d{2}|\d{2}\/\d{2})(\d)$/, '$1/$2');
+}
 
 interface KycFormProps {
   user: User;
@@ -60,6 +66,7 @@ export function KycForm({ user, header, onSkip, onVerified }: KycFormProps): Rea
   const submit = form.submit(async (body) => {
     const checked = await change('POST /v1/kyc', { body });
     keepUser(checked);
+    if (checked.kycStatus === 'rejected') toastError('Check your details and try again.');
     if (checked.kycStatus !== 'verified' || !onVerified) return;
     toast('You are verified');
     onVerified();
@@ -74,18 +81,14 @@ export function KycForm({ user, header, onSkip, onVerified }: KycFormProps): Rea
     <Screen
       header={header}
       hasUnsavedInput={form.isDirty}
-      footer={
-        <>
-          {isRejected && (
-            <Notice tone="danger" title="We couldn't verify you" message={user.kycNote ?? undefined} />
-          )}
-          <Button label="Verify" needsNetwork onPress={submit} />
-        </>
-      }
+      footer={<Button label="Verify" needsNetwork onPress={submit} />}
     >
       <Intro title="Verify your identity">
         This opens your account number. It gives us no access to your other bank accounts.
       </Intro>
+      {isRejected && (
+        <Notice tone="danger" title="We couldn't verify you" message={user.kycNote ?? undefined} />
+      )}
       <Segmented label="Type of ID" hidesLabel options={ID_TYPES} {...form.field('idType')} />
       <TextField
         label={`${idType.toUpperCase()} number`}
@@ -93,7 +96,13 @@ export function KycForm({ user, header, onSkip, onVerified }: KycFormProps): Rea
         hint={WHERE_TO_FIND[idType]}
         {...form.field('idNumber')}
       />
-      <TextField label="Date of birth" kind="digits" placeholder="DD/MM/YYYY" {...form.field('birthDate')} />
+      <TextField
+        label="Date of birth"
+        kind="digits"
+        placeholder="DD/MM/YYYY"
+        {...form.field('birthDate')}
+        onChange={(text) => form.set('birthDate', withSlashes(text))}
+      />
       <PhotoField
         label="Selfie"
         purpose="selfie"
