@@ -1,5 +1,4 @@
 import { HOUR_MS, inLagos } from '@naira/rules';
-import { checksOnRecord } from '../../identity/kyc/checks.ts';
 import type { UserRow } from '../../identity/schema.ts';
 import type { Books } from '../../ledger/books.ts';
 import { readWallet } from '../../ledger/wallets.ts';
@@ -32,7 +31,6 @@ export async function sealRecord(books: Books, { id, userId }: DeletionRow, user
     accountName,
     bankName,
     createdAt,
-    identityChecks: await checksOnRecord(db, context.keys, userId),
   };
   await db
     .updateTable('deletions')

@@ -63,7 +63,7 @@ export async function returnToReview(books: Books, userId: string, note: string)
   queueChanged(books, kycQueue.name);
 }
 
-/** For the customer's copy of their data, and for the sealed record that outlives a deletion. */
+/** For the customer's copy of their data. */
 export async function checksOnRecord(db: Db, keys: Keys, userId: string): Promise<object[]> {
   const checks = await db
     .selectFrom('kycChecks')
