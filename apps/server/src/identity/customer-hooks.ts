@@ -5,6 +5,8 @@ declare module '../platform/context.ts' {
   interface Feature {
     /** A count for Home to show, such as unread messages. One indexed query: it runs on every refresh. */
     badge?: { name: string; count(context: Context, userId: string): Promise<number> };
+    /** Runs as a BVN or NIN is submitted: the only time that its hash under every key is known. */
+    onIdentityGiven?: (books: Books, currentHash: string, allHashes: string[]) => Promise<void>;
     /** Runs in the transaction that verifies a customer's identity. */
     onVerified?: (books: Books, userId: string) => Promise<void>;
     /** Money held or owed, which stops a deletion. The wallet is locked. */

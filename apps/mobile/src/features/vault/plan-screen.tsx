@@ -6,18 +6,9 @@ import PiggyBank from 'lucide-react-native/icons/piggy-bank';
 import type { ReactNode } from 'react';
 import { useApiPages } from '../../api';
 import { type ScreenProps, useNavigator } from '../../navigation';
-import { useIsBalanceHidden, useToday } from '../../state';
-import {
-  Button,
-  EmptyState,
-  Icon,
-  IconButton,
-  InfiniteList,
-  Row,
-  Screen,
-  Text,
-  TransactionRow,
-} from '../../ui';
+import { useToday } from '../../state';
+import { Button, EmptyState, Icon, IconButton, InfiniteList, Row, Screen, Text } from '../../ui';
+import { HistoryRow } from './history-row';
 import { isRunning } from './plan-look';
 import { PlanOverview } from './plan-overview';
 import { WithPlan } from './with-plan';
@@ -28,7 +19,6 @@ export function PlanScreen({ route }: ScreenProps<'Plan'>): ReactNode {
 
 function PlanView({ plan }: { plan: VaultPlan }): ReactNode {
   const navigator = useNavigator();
-  const isHidden = useIsBalanceHidden();
   const history = useApiPages('GET /v1/vault/plans/:id/history', { params: { id: plan.id } });
   const canChange = isRunning(plan, useToday());
   return (
@@ -46,13 +36,7 @@ function PlanView({ plan }: { plan: VaultPlan }): ReactNode {
         pages={history}
         header={<PlanOverview plan={plan} />}
         headingOf={() => 'History'}
-        renderItem={(transaction) => (
-          <TransactionRow
-            transaction={transaction}
-            isAmountHidden={isHidden}
-            onPress={() => navigator.open('Receipt', { id: transaction.id })}
-          />
-        )}
+        renderItem={(transaction) => <HistoryRow transaction={transaction} />}
         empty={
           <EmptyState
             icon={PiggyBank}

@@ -65,6 +65,15 @@ export async function reviewReferral(books: Books, refereeId: string): Promise<v
   });
 }
 
+/** Brings a hash made under an earlier key up to date, so that changing the key lets nobody earn again. */
+export async function rehashIdentity({ db }: Books, currentHash: string, allHashes: string[]): Promise<void> {
+  await db
+    .updateTable('referrals')
+    .set({ identityHash: currentHash })
+    .where('identityHash', '=', anyOf(allHashes))
+    .execute();
+}
+
 /** Earning does not hold the referrer's wallet, so this keeps a commission from landing while their deletion is decided. */
 export async function holdOffEarning(db: Db, referrerId: string): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtextextended(${referrerId}, 0))`.execute(db);

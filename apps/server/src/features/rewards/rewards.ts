@@ -5,7 +5,7 @@ import { paymentRoute } from '../../checkout/pay.ts';
 import type { AuditCheck } from '../../ledger/audit.ts';
 import type { Feature } from '../../platform/context.ts';
 import { route } from '../../platform/http/route.ts';
-import { holdOffEarning, noteQualifyingPayments, reviewReferral } from './earning.ts';
+import { holdOffEarning, noteQualifyingPayments, rehashIdentity, reviewReferral } from './earning.ts';
 import { readReferrals, readRewards } from './read-rewards.ts';
 import { rewardsSchema } from './schema.ts';
 import { commissionWithdrawal } from './withdrawal-payment.ts';
@@ -21,6 +21,7 @@ export const rewards: Feature = {
   migrations: { '210-rewards': rewardsSchema },
   payments: [commissionWithdrawal],
   react: noteQualifyingPayments,
+  onIdentityGiven: rehashIdentity,
   onVerified: reviewReferral,
   audits: [withdrawalsCheck],
   routes: [

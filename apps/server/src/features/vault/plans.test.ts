@@ -120,3 +120,45 @@ test("a plan is its owner's and staff's to see, and nobody else's", async () => 
     (await support.api('GET /ops/v1/vault/customers/:id/plans', { params: { id: ada.id } })).items,
   ).toMatchObject([params]);
 });
+
+test('savings block a deletion; once they are out, erasure takes the names', async () => {
+  const ada = await saver();
+  const [plan, empty] = [
+    await startTestPlan(ada, 30),
+    await startTestPlan(ada, 30, { name: 'Ngozi’s wedding' }),
+  ];
+  const body = { pin: ada.pin };
+  await plan.topUp(naira(10_000));
+  expect(await (await ada.api('POST /v1/data-copy', { body })).text()).toContain(empty.name);
+  expect((await refusalOf(ada.api('POST /v1/deletion-request', { body }))).blockers).toEqual([
+    { code: 'vault', message: 'Shop rent holds ₦10,000.00. Withdraw it first.' },
+  ]);
+
+  await plan.withdraw(naira(10_000));
+  await ada.transfer({ amountKobo: naira(9_975) });
+  await ada.api('POST /v1/deletion-request', { body });
+  expect(await refusalOf(empty.topUp(100))).toMatchObject({ code: 'account_frozen' });
+  const { api } = await server.staff();
+  for (const { id } of (await api('GET /ops/v1/deletions', { query: { status: 'waiting' } })).items) {
+    await api('POST /ops/v1/deletions/:id/decision', {
+      params: { id },
+      body: { approve: true, note: 'As asked' },
+    });
+  }
+  const { items } = await api('GET /ops/v1/vault/customers/:id/plans', { params: { id: ada.id } });
+  expect(items).toMatchObject(Array(2).fill({ name: 'Savings plan', status: 'closed' }));
+});
+
+test('the audit finds an ended plan that holds money or was paid the wrong interest', async () => {
+  const plan = await startTestPlan(await saver(), 30);
+  await plan.topUp(100);
+  const row = server.context.db.updateTable('vaultPlans').where('id', '=', plan.id);
+
+  await row.set({ status: 'matured', paidInterestKobo: kobo(5) }).execute();
+  const { problems } = await (await server.staff()).api('GET /ops/v1/ledger/audit');
+  await row.set({ status: 'active', paidInterestKobo: null }).execute();
+  expect(problems).toEqual([
+    `Plan ${plan.id} is matured but still holds 100 kobo`,
+    `Plan ${plan.id} should have been paid 5 kobo of interest but its entries give 0`,
+  ]);
+});

@@ -28,7 +28,10 @@ export async function submitCheck(context: Context, userId: string, submission: 
   const check = await withBooks(context, [userId], async (books) => {
     const user = await readCustomer(books.db, userId);
     if (user.kycStatus === 'verified') throw new Refusal('conflict', 'You are already verified.');
-    if (await isIdentityTaken(books.db, identityHashes(keys, idNumber))) throw new IdentityTaken();
+    const hashes = identityHashes(keys, idNumber);
+    if (await isIdentityTaken(books.db, hashes)) throw new IdentityTaken();
+    const { identityHash } = identityOf(keys, idNumber);
+    for (const feature of context.features) await feature.onIdentityGiven?.(books, identityHash, hashes);
     const names = correctedNames(user, submission);
     await updateCustomer(books, userId, {
       ...names,
