@@ -81,6 +81,8 @@ async function attempt(
     } catch (error) {
       unsent.push(message.channel);
       failure = error instanceof Error ? error.message : String(error);
+      // A provider's complaint may quote the message, and staff and the log both read it.
+      if (notice.isSecret) failure = failure.replace(/\S*\d\S*/g, '•••');
     }
   }
 

@@ -11,5 +11,4 @@ export const deletions: ConsoleFeature = {
       nav: { section: 'Queues', icon: UserRoundX, queues: ['deletions'] },
     },
   ],
-  caseKinds: { returned_after_deletion: { title: 'Money returned to a deleted account' } },
 };

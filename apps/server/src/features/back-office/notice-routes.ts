@@ -50,8 +50,7 @@ function present({ id, customer, phone, title, channels, unsent, isSecret, ...ro
     channels,
     unsent,
     text: isSecret ? null : row.text,
-    // A provider's complaint may quote the message.
-    failure: isSecret && row.failure ? row.failure.replace(/\S*\d\S*/g, '•••') : row.failure,
+    failure: row.failure,
     createdAt: row.createdAt.toISOString(),
   };
 }

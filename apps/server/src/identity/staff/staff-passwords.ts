@@ -1,7 +1,7 @@
 import { type BodyOf, Refusal } from '@naira/contract';
 import { parseTypedCode } from '@naira/rules';
 import { logStaffAction } from '../../operations/staff-log.ts';
-import { spendAttempt } from '../../platform/attempts.ts';
+import { forgetAttempts, spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import { isSameSecret } from '../../platform/keys.ts';
@@ -33,6 +33,7 @@ export async function setUpMember(context: Context, body: BodyOf<'POST /ops/v1/a
       .where((where) => where.and({ id, sealedSetupCode }))
       .returning('id')
       .executeTakeFirstOrThrow(wrongCode);
+    await forgetAttempts(context, SIGN_INS, member.email, work.db);
     logStaffAction(work, member, { action: 'Chose a password with their setup code' });
     work.changed(STAFF, ['staff']);
   });
