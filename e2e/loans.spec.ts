@@ -126,5 +126,10 @@ test("one loan's whole life, through the app and the console", async ({ page, br
     expect(await borrower.balance()).toBe(naira(8_000));
     expect(await desk.staff.api('GET /ops/v1/ledger/audit')).toEqual({ ok: true, problems: [] });
   });
+
+  await test.step("the guarantor's page in the console lists it", async () => {
+    await desk.goto(`/console/customers/${guarantor.id}/loans`);
+    await expect(desk.getByRole('row', { name: '₦100,000 over 3 months' })).toContainText('Repaid');
+  });
   await desk.context().close();
 });

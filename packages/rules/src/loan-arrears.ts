@@ -2,7 +2,7 @@ import { type Day, HOUR_MS, addDays, later, startOfDay } from './lagos-time.ts';
 import type { Instalment } from './loan-terms.ts';
 import { type Kobo, ZERO_KOBO, addKobo, minKobo, subtractKobo, sumKobo } from './money.ts';
 
-export const REMINDER_DAYS_AHEAD = 3;
+const REMINDER_DAYS_AHEAD = 3;
 const REMINDER_TIME_MS = 9 * HOUR_MS;
 
 /** The last day of each band of lateness that staff see. Older arrears share one more band. */
