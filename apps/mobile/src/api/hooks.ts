@@ -86,8 +86,9 @@ export function useApiPages<Name extends PagedRouteName>(
   const query = useInfiniteQuery({
     queryKey: [...keyOf(name, request), 'pages'],
     queryFn: ({ pageParam: cursor }) =>
-      read<Page<ItemOf<Name>>>(name, { ...first, query: { ...first.query, cursor } }),
-    initialPageParam: undefined as string | undefined,
+      read<Page<ItemOf<Name>>>(name, { ...first, query: { ...first.query, cursor: cursor ?? undefined } }),
+    // Null, because that is what the saved cache would turn undefined into.
+    initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
     ...settingsOf(name, options),
   });

@@ -1,7 +1,7 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { lagosDay } from '@naira/rules';
 import { type ReactNode, useEffect, useRef } from 'react';
-import { useToday } from '../../state';
+import { useIsLocked, useToday } from '../../state';
 import { LegendList, SPACE, Stack, Text, dayHeading } from '../../ui';
 import { Bubble } from './bubble';
 import type { Line } from './use-thread';
@@ -20,9 +20,12 @@ export function ThreadList({
     if (newestQueuedId) void list.current?.scrollToEnd();
   }, [newestQueuedId]);
 
+  // Behind the Lock screen it may have no size, and so could not find its end.
+  if (useIsLocked()) return null;
   return (
     <LegendList
       ref={list}
+      style={{ flex: 1 }}
       data={lines}
       extraData={today}
       keyExtractor={(line) => `${line.senderRole} ${line.clientId}`}
