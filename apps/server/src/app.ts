@@ -15,6 +15,7 @@ import { deriveKeys } from './platform/keys.ts';
 import { EVERYONE, startLive } from './platform/live.ts';
 import { FOLLOW_OTHER_NODES } from './platform/platform.ts';
 import type { Settings } from './platform/settings.ts';
+import { liveProviders } from './providers/live-providers.ts';
 import type { Providers } from './providers/providers.ts';
 import { sandboxProviders } from './providers/sandbox/sandbox-providers.ts';
 
@@ -58,7 +59,7 @@ export async function createContext({ settings, log, database, ...options }: App
   await checkInstallation(db, settings.mode, keys);
 
   const clock = await loadClock(db, options.realNowMs);
-  const providers = sandboxProviders(db, log);
+  const providers = settings.providers ? liveProviders(settings.providers) : sandboxProviders(db, log);
   const jobs = FEATURES.flatMap((feature) => feature.dueWork ?? []);
   const context: Context = {
     settings,
