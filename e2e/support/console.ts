@@ -1,5 +1,5 @@
 import type { StaffRole } from '@naira/contract';
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { SandboxDriver, TestStaff } from '../../apps/server/src/testing/sandbox-driver.ts';
 
 export const DESKTOP = { width: 1440, height: 900 };
@@ -22,4 +22,21 @@ export async function openConsole(
   const page = await context.newPage();
   await page.goto('/console/');
   return Object.assign(page, { staff });
+}
+
+/** Opens a decision's dialog, fills in its fields by label and its reason, confirms, and waits for it to close. */
+export async function decide(
+  within: Page | Locator,
+  label: string,
+  reason: string,
+  fields: Record<string, string> = {},
+): Promise<void> {
+  const opener = within.getByRole('button', { name: label, exact: true });
+  await opener.click();
+  const dialog = opener.page().getByRole('dialog');
+  for (const [name, value] of Object.entries(fields))
+    await dialog.getByLabel(name, { exact: true }).fill(value);
+  await dialog.getByRole('textbox').last().fill(reason);
+  await dialog.getByRole('button', { name: label, exact: true }).click();
+  await dialog.waitFor({ state: 'hidden' });
 }

@@ -70,6 +70,7 @@
   gap: 4px;
   align-items: center;
   padding: 1px 8px;
+  vertical-align: top;
   border-radius: 10px;
   font-size: 12px;
   font-weight: 600;
@@ -111,4 +112,15 @@
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
   gap: 16px;
+}
+.wideAndNarrow {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 16px 24px;
+}
+.wideAndNarrow > :first-child {
+  flex: 3 1 400px;
+}
+.wideAndNarrow > :last-child {
+  flex: 1 1 220px;
 }

@@ -7,8 +7,9 @@ body {
   outline: 2px solid var(--good);
   outline-offset: 1px;
 }
-.mantine-Input-wrapper:not([data-error], :focus-within) {
-  --input-bd: var(--outline);
+.mantine-Input-input[data-variant='default']:not([data-error], :focus, :focus-within),
+:is(.mantine-Radio-radio, .mantine-Checkbox-input):not(:checked) {
+  border-color: var(--outline);
 }
 .mantine-Anchor-root {
   text-decoration-color: color-mix(in srgb, currentColor 35%, transparent);
@@ -34,4 +35,9 @@ body {
 .digits {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
+}
+td .mantine-Anchor-root:only-child {
+  display: inline-block;
+  width: max-content;
+  max-width: 240px;
 }

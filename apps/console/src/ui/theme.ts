@@ -4,7 +4,8 @@ const LIGHT = {
   page: '#F5F6F3',
   card: '#FFFFFF',
   line: '#E3E8E4',
-  outline: '#7F8D86',
+  edge: '#D3DBD5',
+  outline: '#88958E',
   text: '#10201A',
   secondary: '#5B6A63',
   brand: '#0B3D2E',
@@ -22,6 +23,7 @@ const DARK: typeof LIGHT = {
   page: '#0C1310',
   card: '#17211D',
   line: '#27342E',
+  edge: '#42534B',
   outline: '#687A71',
   text: '#ECF2EE',
   secondary: '#9FB0A7',
@@ -106,7 +108,7 @@ function variablesOf(palette: typeof LIGHT): Record<string, string> {
     '--mantine-color-placeholder': palette.secondary,
     '--mantine-color-anchor': palette.good,
     '--mantine-color-error': palette.bad,
-    '--mantine-color-default-border': palette.line,
+    '--mantine-color-default-border': palette.edge,
   };
 }
 

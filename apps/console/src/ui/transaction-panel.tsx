@@ -3,7 +3,8 @@ import { SECOND_MS } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useRead } from '../api/hooks.ts';
 import { Facts } from './facts.tsx';
-import { Columns, Panel } from './page.tsx';
+import classes from './kit.module.css';
+import { Panel } from './page.tsx';
 import { Loaded } from './states.tsx';
 import { StatusBadge } from './status-badge.tsx';
 import { Timeline, type TimelineEvent } from './timeline.tsx';
@@ -38,12 +39,12 @@ export function TransactionPanel({ id }: { id: string }): ReactNode {
           }
           actions={<StatusBadge status={transaction.status} />}
         >
-          <Columns>
+          <div className={classes.wideAndNarrow}>
             <Facts of={{ Customer: <CustomerLink {...customer} />, ...factsOf(transaction) }} />
             <Timeline
               events={transaction.timeline.map(({ step, ...event }) => ({ ...STEPS[step], ...event }))}
             />
-          </Columns>
+          </div>
         </Panel>
       )}
     </Loaded>

@@ -10,7 +10,21 @@ import { Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { PagedTable } from '../../ui/table.tsx';
 import { TRANSACTION_COLUMNS } from '../../ui/transaction-columns.tsx';
-import { Age, inWords } from '../../ui/values.tsx';
+import { Age, Money, inWords } from '../../ui/values.tsx';
+import { Bars } from './bars.tsx';
+
+export function PendingAges({ pendingAges }: Dashboard): ReactNode {
+  const bars = pendingAges.map(({ age, count, amountKobo }) => ({
+    label: age,
+    count,
+    note: count > 0 && <Money kobo={amountKobo} />,
+  }));
+  return (
+    <Panel title="Age of pending payments" hint="After 10 minutes each becomes a case">
+      <Bars bars={bars} colour="var(--gold)" />
+    </Panel>
+  );
+}
 
 export function QueueSizes(): ReactNode {
   const pages = useFeatures().flatMap((feature) => feature.pages ?? []);
@@ -20,29 +34,10 @@ export function QueueSizes(): ReactNode {
     <Panel title="Queues" hint="Waiting for staff">
       <Loaded query={useRead('GET /ops/v1/queues')}>
         {({ items }) => (
-          <Stack gap={4}>
-            {items.map(({ name, count, hasMore }) => (
-              <Group key={name} gap="xs" wrap="nowrap">
-                <Text w={140} truncate>
-                  {titleOf(name)}
-                </Text>
-                <div style={{ flex: 1 }}>
-                  <div
-                    style={{
-                      height: 8,
-                      borderRadius: 4,
-                      background: 'var(--good)',
-                      width: `${(100 * count) / Math.max(5, ...items.map((queue) => queue.count))}%`,
-                    }}
-                  />
-                </div>
-                <Text w={36} ta="right" className="digits" c={count ? undefined : 'dimmed'}>
-                  {count}
-                  {hasMore && '+'}
-                </Text>
-              </Group>
-            ))}
-          </Stack>
+          <Bars
+            bars={items.map((queue) => ({ ...queue, label: titleOf(queue.name) }))}
+            colour="var(--good)"
+          />
         )}
       </Loaded>
     </Panel>

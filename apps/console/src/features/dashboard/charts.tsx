@@ -13,11 +13,11 @@ const LOOK = {
   tickLine: 'none',
   strokeDasharray: 0,
 } as const;
-const BY_DAY = { ...LOOK, dataKey: 'label', xAxisProps: { minTickGap: 32 } };
+const BY_DAY = { ...LOOK, dataKey: 'label', xAxisProps: { interval: 6 } };
 const IN_NAIRA = {
   valueFormatter: (amount: number): string => formatNaira(kobo(Math.round(amount))),
   yAxisProps: {
-    width: 52,
+    width: 58,
     tickFormatter: (amount: number): string => `₦${COMPACT.format(amount / KOBO_PER_NAIRA)}`,
   },
 };
@@ -81,33 +81,7 @@ export function OwedChart({ days }: Dashboard): ReactNode {
         series={[{ name: 'owedKobo', label: 'Owed', color: 'var(--good)' }]}
         curveType="linear"
         withDots={false}
-        areaChartProps={{ title: 'Money owed by day' }}
-      />
-    </Panel>
-  );
-}
-
-export function AgeingChart({ pendingAges }: Dashboard): ReactNode {
-  const data = pendingAges.map((band, index) => ({
-    ...band,
-    color: index < 2 ? 'var(--good)' : index < 3 ? 'var(--gold)' : 'var(--bad)',
-  }));
-  return (
-    <Panel title="Age of pending payments" hint="After 10 minutes each becomes a case">
-      <BarChart
-        {...LOOK}
-        data={data}
-        dataKey="age"
-        orientation="vertical"
-        series={[{ name: 'count', label: 'Payments', color: 'var(--good)' }]}
-        gridAxis="none"
-        withXAxis={false}
-        withBarValueLabel
-        withTooltip={false}
-        maxBarWidth={14}
-        yAxisProps={{ width: 84 }}
-        valueLabelProps={{ fill: 'var(--text)' }}
-        barChartProps={{ title: 'Pending payments by age', margin: { right: 40 } }}
+        areaChartProps={{ title: 'Money owed by day', margin: { top: 8, right: 8 } }}
       />
     </Panel>
   );

@@ -7,8 +7,8 @@ import { Figure } from '../../ui/figure.tsx';
 import { Page } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { Money } from '../../ui/values.tsx';
-import { DueWork, PendingPayments, QueueSizes } from './backlog.tsx';
-import { AgeingChart, OwedChart, SuccessChart, VolumeChart, successRate } from './charts.tsx';
+import { DueWork, PendingAges, PendingPayments, QueueSizes } from './backlog.tsx';
+import { OwedChart, SuccessChart, VolumeChart, successRate } from './charts.tsx';
 
 export function DashboardPage(): ReactNode {
   const query = useRead('GET /ops/v1/dashboard', {}, { pollMs: 15 * SECOND_MS });
@@ -22,7 +22,7 @@ export function DashboardPage(): ReactNode {
               <VolumeChart {...figures} />
               <SuccessChart {...figures} />
               <OwedChart {...figures} />
-              <AgeingChart {...figures} />
+              <PendingAges {...figures} />
               <QueueSizes />
               <DueWork {...figures} />
             </SimpleGrid>

@@ -91,7 +91,7 @@ export function BillerSwitches({ current }: { current: Versioned }): ReactNode {
     >
       <Loaded query={useRead('GET /ops/v1/config/billers')}>
         {({ items }) => (
-          <div style={{ columns: 220 }}>
+          <div style={{ columnWidth: 220 }}>
             {[...new Set(items.map(({ category }) => category))].map((category) => (
               <Stack key={category} gap={8} pb="lg" style={{ breakInside: 'avoid' }}>
                 <Text c="dimmed" fw={600} size="xs">

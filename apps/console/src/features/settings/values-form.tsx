@@ -75,7 +75,7 @@ export function ValuesForm({ current }: { current: Versioned }): ReactNode {
           />
         </Group>
       </Group>
-      <div style={{ columns: 340, columnGap: 16 }}>
+      <div style={{ columnWidth: 340, columnGap: 16 }}>
         {Object.entries(SETTING_GROUPS).map(([group, title]) => {
           const paths = EDITABLE_PATHS.filter((path) => path.startsWith(`${group}.`));
           return (
