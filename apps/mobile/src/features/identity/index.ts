@@ -94,7 +94,7 @@ export const identity: Feature = {
       {
         group: 'Security',
         label: 'Sign-in and unlock',
-        detail: 'Password, passkeys, fingerprint or face',
+        detail: 'Password, passkeys, biometrics',
         icon: KeyRound,
         to: ['SignInMethods'],
         order: 30,

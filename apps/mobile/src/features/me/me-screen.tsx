@@ -34,7 +34,10 @@ export function MeScreen(): ReactNode {
   async function leave(): Promise<void> {
     const message =
       'This removes your details from this phone. You will need your password or passkey to sign in again.';
-    if (await confirm({ title: 'Log out?', message, action: 'Log out', isDanger: true })) await logOut();
+    if (!(await confirm({ title: 'Log out?', message, action: 'Log out', isDanger: true }))) return;
+    // A browser keeps the address, and the next sign-in would open here.
+    open('Home');
+    await logOut();
   }
 
   if (!user) return null;

@@ -15,9 +15,7 @@ export const kyc: Feature = {
   ],
   dueWork: [retryChecks],
   queues: [kycQueue],
-  async erase(books, userId) {
-    await books.db.deleteFrom('kycChecks').where('userId', '=', userId).execute();
-    queueChanged(books, kycQueue.name);
-  },
+  // Checks are identity records, which deletion moves into the sealed record rather than erasing.
+  erase: (books) => Promise.resolve(queueChanged(books, kycQueue.name)),
   exportData: async ({ db, keys }, userId) => ({ identityChecks: await checksOnRecord(db, keys, userId) }),
 };

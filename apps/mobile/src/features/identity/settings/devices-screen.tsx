@@ -3,7 +3,7 @@ import { formatDay, formatMoment } from '@naira/rules';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { change, useApi } from '../../../api';
-import { Button, Card, ListRow, QueryView, Screen, StatusBadge, Text, toast, useConfirm } from '../../../ui';
+import { Button, Card, ListRow, QueryView, Screen, Text, toast, useConfirm } from '../../../ui';
 
 export function DevicesScreen(): ReactNode {
   return (
@@ -39,11 +39,9 @@ function DeviceRow({ id, name, isCurrent, lastUsedAt, createdAt }: KnownDevice):
       icon={Smartphone}
       tone={isCurrent ? 'success' : 'neutral'}
       title={name}
-      subtitle={isCurrent ? `Since ${formatDay(createdAt)}` : lastSeen}
+      subtitle={isCurrent ? `This device, since ${formatDay(createdAt)}` : lastSeen}
       trailing={
-        isCurrent ? (
-          <StatusBadge label="This device" tone="success" />
-        ) : (
+        !isCurrent && (
           <Button
             label={action}
             spokenLabel={`${action} ${name}`}

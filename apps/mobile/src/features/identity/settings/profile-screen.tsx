@@ -63,7 +63,15 @@ function Profile({ user }: { user: User }): ReactNode {
         />
       </Card>
       {user.kycStatus !== 'verified' && (
-        <Button label="Verify your identity" variant="secondary" onPress={() => open('Kyc')} />
+        <Button
+          label={
+            user.kycStatus === 'pending' && user.kycSubmittedAt
+              ? 'See your identity check'
+              : 'Verify your identity'
+          }
+          variant="secondary"
+          onPress={() => open('Kyc')}
+        />
       )}
       <TextField
         label="Email"
