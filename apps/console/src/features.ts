@@ -9,6 +9,7 @@ import { kyc } from './features/kyc/kyc.ts';
 import { ledger } from './features/ledger/ledger.ts';
 import { loans } from './features/loans/loans.ts';
 import { messages } from './features/messages/messages.ts';
+import { pos } from './features/pos/pos.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
 import { settings } from './features/settings/settings.ts';
@@ -25,6 +26,7 @@ export const FEATURES: readonly ConsoleFeature[] = [
   chat,
   kyc,
   loans,
+  pos,
   deletions,
   vault,
   rewards,

@@ -10,6 +10,7 @@ import { loans } from './features/loans';
 import { lock } from './features/lock';
 import { me } from './features/me';
 import { notifications } from './features/notifications';
+import { pos } from './features/pos';
 import { rewards } from './features/rewards';
 import { send } from './features/send';
 import { vault } from './features/vault';
@@ -30,6 +31,7 @@ export const FEATURES: readonly Feature[] = [
   vault,
   loans,
   business,
+  pos,
   chat,
   notifications,
   dataCopy,

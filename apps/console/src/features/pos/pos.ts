@@ -1,0 +1,24 @@
+import { Calculator, FileSpreadsheet } from 'lucide-react';
+import type { ConsoleFeature } from '../../feature.ts';
+import { FilesPage } from './files-page.tsx';
+import { CustomerTerminals } from './terminal-list.tsx';
+import { TerminalsPage } from './terminals-page.tsx';
+
+export const pos: ConsoleFeature = {
+  pages: [
+    {
+      path: 'terminals/:id?',
+      title: 'POS terminals',
+      Component: TerminalsPage,
+      nav: { section: 'Queues', icon: Calculator, queues: ['pos'] },
+    },
+    {
+      path: 'pos-files',
+      title: 'POS files',
+      role: 'operations',
+      Component: FilesPage,
+      nav: { section: 'Money', icon: FileSpreadsheet },
+    },
+  ],
+  customerPanels: [{ title: 'POS', Component: CustomerTerminals }],
+};
