@@ -1,6 +1,7 @@
 import { DAY_MS, addMonths, formatDay, naira } from '@naira/rules';
 import { startTestPlan } from '../apps/server/src/testing/test-plan.ts';
 import { confirmPayment, enterPin, openApp, press } from './support/app.ts';
+import { openConsole } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('Check 8: locked vault', async ({ page, server }) => {
@@ -73,4 +74,19 @@ test('a plan is renamed and extended, never shortened', async ({ page, server })
 
   await expect(page.getByRole('heading', { name: 'School fees' })).toBeVisible();
   await expect(page.getByText(`Unlocks on ${formatDay(laterDate)}`)).toBeVisible();
+});
+
+test("staff see a customer's plans and referrals", async ({ browser, server }) => {
+  const ada = await server.customer({ balanceKobo: naira(100_000) });
+  await (await startTestPlan(ada, 30, { kind: 'locked' })).topUp(naira(72_000));
+  const { referralCode } = await ada.api('GET /v1/rewards');
+  await (await server.customer({ referralCode, firstName: 'Tunde', balanceKobo: naira(5_000) })).transfer();
+  const page = await openConsole(browser, server, 'support');
+  await page.goto(`/console/customers/${ada.id}`);
+
+  await page.getByRole('tab', { name: 'Vault' }).click();
+  await expect(page.getByRole('row', { name: /Shop rent.*Locked/ })).toContainText('₦72,000.00');
+  await page.getByRole('tab', { name: 'Rewards' }).click();
+  await expect(page.getByRole('row', { name: /Tunde O\./ })).toContainText('₦500.00');
+  await page.close();
 });

@@ -16,7 +16,7 @@ export function EditPlanScreen({ route }: ScreenProps<'EditPlan'>): ReactNode {
   const form = useForm(
     {
       name: plan.name,
-      purpose: plan.purpose as string,
+      purpose: plan.purpose,
       target: amountText(plan.targetKobo),
       endDate: plan.endDate,
     },

@@ -42,20 +42,18 @@ const KIND_HINTS: Record<PlanKind, string> = {
   target: 'Withdraw early if you must, but you give up the interest earned so far.',
   locked: 'Nobody can take the money out before the end date, not even you.',
 };
+const BLANK_FORM = { name: '', purpose: '', target: '', kind: 'target' as PlanKind, endDate: '' };
 const USUAL_LENGTHS = { '1 month': 1, '3 months': 3, '6 months': 6, '1 year': 12 };
 
 export function NewPlanScreen(): ReactNode {
   const navigator = useNavigator();
   const today = useToday();
   const endDates = allowedEndDates({ startDate: today });
-  const form = useForm(
-    { name: '', purpose: '', target: '', kind: 'target' as PlanKind, endDate: '' },
-    {
-      ...PLAN_RULES,
-      kind: rule.any<PlanKind>(),
-      endDate: rule.day('Choose when the plan ends.', (day) => objectToEndDate(day, endDates)),
-    },
-  );
+  const form = useForm(BLANK_FORM, {
+    ...PLAN_RULES,
+    kind: rule.any<PlanKind>(),
+    endDate: rule.day('Choose when the plan ends.', (day) => objectToEndDate(day, endDates)),
+  });
   const { kind, endDate } = form.values;
   const targetKobo = parseNaira(form.values.target);
   const usualEnds = Object.entries(USUAL_LENGTHS).map(([label, months]) => ({
