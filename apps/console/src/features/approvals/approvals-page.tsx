@@ -71,8 +71,10 @@ function historyOf({ decidedAt, decidedBy, requestedBy, status, ...item }: Appro
     at: item.createdAt,
     tone: 'neutral',
   };
-  if (!decidedAt || !decidedBy) return [asked];
-  const title = `${decidedBy.name} ${decidedBy.id === requestedBy.id ? 'withdrew it' : status}`;
+  if (!decidedAt) return [asked];
+  const title = decidedBy
+    ? `${decidedBy.name} ${decidedBy.id === requestedBy.id ? 'withdrew it' : status}`
+    : 'Withdrawn automatically';
   return [
     asked,
     { title, note: item.decisionNote, at: decidedAt, tone: status === 'approved' ? 'good' : 'bad' },

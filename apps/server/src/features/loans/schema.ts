@@ -44,7 +44,7 @@ export interface GuarantorRequestRow {
 }
 
 export const APPLYING = ['awaiting_guarantors', 'under_review'] as const;
-export const RUNNING = ['disbursed', 'overdue'] as const;
+const RUNNING = ['disbursed', 'overdue'] as const;
 export const OPEN = [...APPLYING, ...RUNNING] as const;
 
 export const loansSchema = `
