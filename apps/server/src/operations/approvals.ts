@@ -114,7 +114,9 @@ export async function decideApproval(
       .returning('id')
       .executeTakeFirstOrThrow(() => new Refusal('conflict', 'This request has already been decided.'));
     const decision = { ...approval, approvedBy: staff.id };
-    if (approve) await actionOf(context, approval.kind).apply(books, approval.payload as never, decision);
+    const action = actionOf(context, approval.kind);
+    if (approve) await action.apply(books, approval.payload as never, decision);
+    else await action.decline?.(books, approval.payload as never, note);
     logStaffAction(books, staff, {
       action: `${approve ? 'Approved' : 'Declined'}: ${summary}`,
       userId,

@@ -18,7 +18,7 @@ import { newId, randomDigits } from '../../platform/ids.ts';
 import { transact } from '../../platform/work.ts';
 import { saleDiffers } from './files/sales-file.ts';
 import type { TerminalRow } from './schema.ts';
-import { EARLIEST_DAY, posChanged } from './terminal-rows.ts';
+import { EARLIEST_DAY, POS } from './terminal-rows.ts';
 
 const CLOCK_DRIFT_MS = HOUR_MS;
 const SANDBOX_CHARGE_BPS = 50;
@@ -62,10 +62,7 @@ export function receiveSale(context: Context, event: PosSaleEvent): Promise<void
       .where('terminalId', '=', key.terminalId)
       .where('lastDay', '>=', date)
       .execute();
-    posChanged(
-      work,
-      holders.map(({ userId }) => userId),
-    );
+    for (const { userId } of holders) work.changed(userId, [POS]);
   });
 }
 

@@ -1,4 +1,4 @@
-import { Refusal } from '@naira/contract';
+import { Refusal } from '@naira/contract/client';
 import { plainText } from '@naira/rules';
 
 /** A date cell holds the spreadsheet's wall-clock time, as if it were UTC. */

@@ -1,5 +1,5 @@
-// The program that reads one POS file, in a process of its own. See read-apart.ts.
-import { Refusal } from '@naira/contract';
+// The program that reads POS files, in a process of its own. See read-apart.ts.
+import { Refusal } from '@naira/contract/client';
 import type { ReaderAnswer, ReaderTask } from './read-apart.ts';
 import { READERS } from './read-file.ts';
 
@@ -18,7 +18,4 @@ async function answer({ kind, bytes }: ReaderTask): Promise<ReaderAnswer> {
   }
 }
 
-process.once(
-  'message',
-  (task: ReaderTask) => void answer(task).then((reply) => process.send?.(reply, () => process.exit())),
-);
+process.on('message', (task: ReaderTask) => void answer(task).then((reply) => process.send?.(reply)));

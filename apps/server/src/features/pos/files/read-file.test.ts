@@ -1,6 +1,7 @@
+import { deflateRawSync } from 'node:zlib';
 import { POS_FILE_LIMITS, decimalNaira, formatNaira, inLagos, kobo } from '@naira/rules';
 import fc from 'fast-check';
-import { zipSync } from 'fflate';
+import { Zip, ZipPassThrough } from 'fflate';
 import { describe, expect, test } from 'vitest';
 import { workbookOf } from '../../../testing/pos-driver.ts';
 import { refusalOf } from '../../../testing/test-server.ts';
@@ -65,6 +66,7 @@ describe('settlement files as people save them', () => {
     ['2058LA07,2027-01-04,100.1234,5', 'fraction of a kobo'],
     ['2058LA07,2027-01-04,4.57E+04,5', 'rounded'],
     ['2058LA07,2027-01-04,100,', 'Charges is empty'],
+    ['2058LA07,,100,Total', 'Date is empty'],
     ['2058LA07,2027-01-04,100,-5', 'is negative'],
     ['2058LA07,30/02/2027,100,5', 'not a date'],
     ['2058LA07,27-01-04,100,5', 'not a date'],
@@ -101,11 +103,14 @@ describe('settlement files as people save them', () => {
     expect(await refusalOf(read(HEADER, 'a,b\n'.repeat(POS_FILE_LIMITS.lines)))).toMatchObject({
       code: 'too_large',
     });
-    const zip = zipSync(
-      { 'xl/big.xml': new Uint8Array((POS_FILE_LIMITS.unpackedMegabytes + 1) * 1024 * 1024) },
-      { level: 1 },
-    );
-    expect(await refusalOf(READERS.settlements(Buffer.from(zip)))).toMatchObject({ code: 'too_large' });
+    const parts: Uint8Array[] = [];
+    const entry = Object.assign(new ZipPassThrough('xl/big.xml'), { compression: 8 });
+    const zip = new Zip((_, part) => parts.push(part));
+    zip.add(entry);
+    // Deflated here, so the zip's own figures understate its size.
+    entry.push(deflateRawSync(Buffer.alloc((POS_FILE_LIMITS.unpackedMegabytes + 1) * 1024 * 1024)), true);
+    zip.end();
+    expect(await refusalOf(READERS.settlements(Buffer.concat(parts)))).toMatchObject({ code: 'too_large' });
   });
 });
 

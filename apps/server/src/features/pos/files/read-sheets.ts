@@ -1,4 +1,4 @@
-import { Refusal } from '@naira/contract';
+import { Refusal } from '@naira/contract/client';
 import { POS_FILE_LIMITS, groupThousands } from '@naira/rules';
 import { Unzip, UnzipInflate } from 'fflate';
 import Papa from 'papaparse';

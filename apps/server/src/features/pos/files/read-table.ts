@@ -79,7 +79,7 @@ export function readTable<Field extends string, Row extends FileRow>(
     const reader: RowReader<Field> = { cell: (field) => cellIn(cells, field), amount, moment };
     const terminal = textOf(reader.cell('terminalId'));
     const terminalId = TOTAL_LABEL.test(terminal) ? undefined : parseTerminalId(terminal);
-    if (!terminalId || !/\d/.test(terminalId) || !textOf(reader.cell('date'))) {
+    if (!terminalId || !/\d/.test(terminalId)) {
       const texts = cells.map(textOf).filter(Boolean);
       if (isRemark(texts) || missingColumns(cells, layout.columns).length === 0)
         return requireNaira(cells, line);

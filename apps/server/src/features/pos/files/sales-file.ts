@@ -80,7 +80,7 @@ export const salesLayout: Layout<'rrn' | 'time' | 'amount' | 'charge' | 'card' |
 };
 
 function readStatus(cell: Cell): PosSaleStatus {
-  const text = textOf(cell).toLowerCase();
+  const text = textOf(cell).toLowerCase().replace(/[.!]$/, '');
   return (
     STATUSES.find(([words]) => words.test(text))?.[1] ??
     unreadable('Status', cell, 'is not approved, declined or reversed')
