@@ -4,12 +4,14 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { change } from '../api';
 import { useIsLocked, useIsOnline } from '../state';
 
+const watchFocus = (listener: () => void): (() => void) => focusManager.subscribe(listener);
+
 /** Moves a read marker to `upToId`, but only while this screen is truly in front of the customer. */
 export function useMarkRead(
   route: 'POST /v1/chat/read' | 'POST /v1/notifications/read',
   upToId: string | undefined,
 ): void {
-  const isAppInFront = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppInFront = useSyncExternalStore(watchFocus, () => focusManager.isFocused());
   const [isFocused, isLocked, isOnline] = [useIsFocused(), useIsLocked(), useIsOnline()];
   const isSeen = isAppInFront && isFocused && !isLocked && isOnline;
   useEffect(() => {

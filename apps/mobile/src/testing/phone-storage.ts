@@ -14,6 +14,8 @@ export class File extends Entry {
   get exists() {
     return files.has(this.uri);
   }
+  copy = async (to: File) => void files.set(to.uri, files.get(this.uri)!);
+  delete = () => files.delete(this.uri);
   textSync = () => files.get(this.uri);
   write = (text: string) => files.set(this.uri, text);
 }
