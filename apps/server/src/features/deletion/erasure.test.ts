@@ -72,6 +72,10 @@ async function liveALittle(customer: TestCustomer) {
     body: { name: WORDS, purpose: 'rent', kind: 'target', targetKobo: naira(5000), endDate },
   });
 
+  await api('POST /v1/pos/terminals', {
+    body: { serial: 'PAX9203311', terminalId: '2058AB12', label: WORDS },
+  });
+
   const photo = await api('POST /v1/uploads', { query: { purpose: 'chat_photo' }, form: await photoForm() });
   await api('POST /v1/chat/messages', { body: { clientId: randomUUID(), text: WORDS, photoId: photo.id } });
   await agent.api('POST /ops/v1/chats/:id/messages', {
