@@ -59,7 +59,9 @@ export async function createContext({ settings, log, database, ...options }: App
   await checkInstallation(db, settings.mode, keys);
 
   const clock = await loadClock(db, options.realNowMs);
-  const providers = settings.providers ? liveProviders(settings.providers) : sandboxProviders(db, log);
+  const providers = settings.providers
+    ? liveProviders(settings.providers, { db, log, clock })
+    : sandboxProviders(db, log);
   const jobs = FEATURES.flatMap((feature) => feature.dueWork ?? []);
   const context: Context = {
     settings,

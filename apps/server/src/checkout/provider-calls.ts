@@ -4,13 +4,14 @@ import type { Order, Outcome } from '../providers/payments-provider.ts';
 
 /** Built from the stored row alone, so that any node can send or re-query exactly the same order. */
 export function orderFor(transaction: TransactionRow): Order {
-  const { amountKobo, counterparty } = transaction;
+  const { amountKobo, counterparty, createdAt: submittedAt } = transaction;
   const providerReference = transaction.providerReference ?? '';
   if (transaction.billerCode === null) {
     const { bankCode = '', accountNumber = '' } = counterparty;
     return {
       kind: 'transfer',
       providerReference,
+      submittedAt,
       amountKobo,
       bankCode,
       accountNumber,
@@ -22,6 +23,7 @@ export function orderFor(transaction: TransactionRow): Order {
   return {
     kind: 'bill',
     providerReference,
+    submittedAt,
     amountKobo,
     billerCode,
     productCode,

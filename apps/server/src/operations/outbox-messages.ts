@@ -15,7 +15,7 @@ export function messagesFor(
   contact: Partial<Record<keyof Contact, string | null>> | undefined,
 ): Message[] {
   const text = notice.isSecret ? keys.open(notice.text) : notice.text;
-  const addresses = { sms: notice.phone ?? contact?.phone, email: contact?.email };
+  const addresses = { sms: notice.phone ?? contact?.phone, email: contact?.email, push: undefined };
   return channels.flatMap((channel) => {
     const to = addresses[channel];
     return to ? [{ channel, to, title: notice.title, text }] : [];

@@ -1,15 +1,21 @@
+import { type Kobo, isWholeNaira, naira, parseNaira } from '@naira/rules';
 import type { SettingsReader } from './settings-reader.ts';
 
 export interface ProviderSettings {
   flutterwave: { url: string; secretKey: string; webhookHash: string };
   /** Without a biller's provider, that biller is hidden. */
   vtpass: { url: string; apiKey: string; publicKey: string; secretKey: string } | undefined;
-  pairgate: { url: string; apiKey: string } | undefined;
+  pairgate:
+    { url: string; apiKey: string; webhookSecret: string; necoPriceKobo: Kobo | undefined } | undefined;
   dojah: { url: string; appId: string; secretKey: string };
   termii: { url: string; apiKey: string; senderId: string };
   smtp: { url: string; from: string };
   expoPush: { url: string; accessToken: string | undefined };
+  /** A balance below this at any provider raises an alert. */
+  lowFloatKobo: Kobo;
 }
+
+export const USUAL_LOW_FLOAT: Kobo = naira(100_000);
 
 const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
@@ -36,10 +42,12 @@ export function readProviderSettings(read: SettingsReader): ProviderSettings {
           secretKey: read.required('VTPASS_SECRET_KEY', 'your VTpass secret key'),
         }
       : undefined,
-    pairgate: anySet('PAIRGATE_API_KEY')
+    pairgate: anySet('PAIRGATE_API_KEY', 'PAIRGATE_WEBHOOK_SECRET')
       ? {
           url: baseUrl(read, 'PAIRGATE_URL', 'https://pairgate.com/api/v1'),
           apiKey: read.required('PAIRGATE_API_KEY', 'your Pairgate API key'),
+          webhookSecret: read.required('PAIRGATE_WEBHOOK_SECRET', "the signing secret of Pairgate's webhook"),
+          necoPriceKobo: wholeNaira(read, 'NECO_PRICE_NAIRA'),
         }
       : undefined,
     dojah: {
@@ -57,6 +65,7 @@ export function readProviderSettings(read: SettingsReader): ProviderSettings {
       url: baseUrl(read, 'EXPO_PUSH_URL', 'https://exp.host/--/api/v2'),
       accessToken: read.optional('EXPO_ACCESS_TOKEN'),
     },
+    lowFloatKobo: wholeNaira(read, 'LOW_FLOAT_NAIRA') ?? USUAL_LOW_FLOAT,
   };
 }
 
@@ -67,6 +76,15 @@ function baseUrl(read: SettingsReader, name: string, usual?: string): string {
   if (url && protocol !== 'https:' && !(protocol === 'http:' && isLoopback(url)))
     read.problem(`${name} must be an https:// address.`);
   return url.replace(/\/+$/, '');
+}
+
+function wholeNaira(read: SettingsReader, name: string): Kobo | undefined {
+  const text = read.optional(name);
+  if (text === undefined) return undefined;
+  const amountKobo = parseNaira(text);
+  if (amountKobo === undefined || !isWholeNaira(amountKobo))
+    read.problem(`${name} must be a whole number of naira.`);
+  return amountKobo;
 }
 
 function smtpUrl(read: SettingsReader): string {

@@ -3,6 +3,7 @@ import type { Bank, Biller, Kobo } from '@naira/rules';
 export interface TransferOrder {
   kind: 'transfer';
   providerReference: string;
+  submittedAt: Date;
   amountKobo: Kobo;
   bankCode: string;
   accountNumber: string;
@@ -12,6 +13,7 @@ export interface TransferOrder {
 export interface BillOrder {
   kind: 'bill';
   providerReference: string;
+  submittedAt: Date;
   amountKobo: Kobo;
   billerCode: string;
   productCode: string | null;

@@ -3,6 +3,7 @@ import type { Context } from '../platform/context.ts';
 import type { IdentityProvider } from './identity-provider.ts';
 import type { Notifier } from './notifier.ts';
 import type { PaymentsProvider } from './payments-provider.ts';
+import type { DepositSource, ProviderAccount } from './provider-account.ts';
 
 declare module '../platform/context.ts' {
   interface Context {
@@ -14,6 +15,9 @@ export interface Providers {
   payments: PaymentsProvider;
   identity: IdentityProvider;
   notifier: Notifier;
+  accounts: readonly ProviderAccount[];
+  /** Absent in the sandbox, where a signed webhook is the deposit. */
+  deposits?: DepositSource;
 }
 
 /** For a look-up that a customer is waiting on: a provider's fault becomes a refusal that says so. */
