@@ -2,20 +2,23 @@ import type { NewPasskey, PasskeyCreation, PasskeyProof, PasskeyRequest } from '
 import { Refusal } from '@naira/contract/client';
 import { create, get, isSupported } from 'react-native-passkeys';
 
+/** The library's own types lean on a package that it does not install. */
+type Answer<Parts> = { id: string; response: Omit<Parts, 'id'> } | null;
+
 export function hasPasskeys(): boolean {
   return isSupported();
 }
 
 /** Undefined if the customer closed the system's prompt. */
 export async function makePasskey(options: PasskeyCreation): Promise<NewPasskey | undefined> {
-  const made = await create(options).catch(unlessCancelled);
+  const made: Answer<NewPasskey> = await create(options).catch(unlessCancelled);
   if (!made) return undefined;
   const { clientDataJSON, attestationObject } = made.response;
   return { id: made.id, clientDataJSON, attestationObject };
 }
 
 export async function provePasskey(options: PasskeyRequest): Promise<PasskeyProof | undefined> {
-  const proof = await get(options).catch(unlessCancelled);
+  const proof: Answer<PasskeyProof> = await get(options).catch(unlessCancelled);
   if (!proof) return undefined;
   const { clientDataJSON, authenticatorData, signature } = proof.response;
   return { id: proof.id, clientDataJSON, authenticatorData, signature };

@@ -32,7 +32,7 @@ export async function advanceCheck(context: Context, check: KycCheckRow): Promis
   try {
     const user = await readCustomer(context.db, check.userId);
     const judged = check.step === 'checking' ? await judge(context, user, check) : check;
-    if (judged?.step === 'approved') await openAccount(context, user, judged);
+    if (judged.step === 'approved') await openAccount(context, user, judged);
   } catch (err) {
     context.log.warn(
       { err, checkId: check.id },
@@ -41,9 +41,9 @@ export async function advanceCheck(context: Context, check: KycCheckRow): Promis
   }
 }
 
-async function judge(context: Context, user: UserRow, check: KycCheckRow): Promise<KycCheckRow | void> {
+async function judge(context: Context, user: UserRow, check: KycCheckRow): Promise<KycCheckRow> {
   const verdict = await verdictOn(context, user, check);
-  return withBooks<KycCheckRow | void>(context, [user.id], (books) => {
+  return withBooks(context, [user.id], (books) => {
     if (verdict.status === 'rejected') return rejectCheck(books, check, verdict.reason);
     if (verdict.status === 'verified') return moveCheck(books, check, { step: 'approved' });
     return moveCheck(books, check, { step: 'in_review', note: verdict.reason, nextAttemptAt: null });

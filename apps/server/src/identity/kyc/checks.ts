@@ -35,8 +35,8 @@ export async function rejectCheck(
   check: KycCheckRow,
   note: string,
   decidedBy: string | null = null,
-): Promise<void> {
-  await moveCheck(books, check, { ...CLOSED, step: 'rejected', note, decidedBy });
+): Promise<KycCheckRow> {
+  const rejected = await moveCheck(books, check, { ...CLOSED, step: 'rejected', note, decidedBy });
   await updateCustomer(books, check.userId, { kycStatus: 'rejected', kycNote: note });
   notify(books, {
     userId: check.userId,
@@ -45,6 +45,7 @@ export async function rejectCheck(
     link: '/verify',
     channels: ['sms'],
   });
+  return rejected;
 }
 
 /** The customer keeps their account number, and has the pending limits until staff decide. */

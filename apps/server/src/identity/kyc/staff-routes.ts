@@ -48,7 +48,7 @@ export const kycStaffRoutes = [
     const check = await readCheck(context.db, params.id);
     const { userId } = check;
     if (check.step !== 'in_review') throw alreadyDecided();
-    const approved = await withBooks<KycCheckRow | void>(context, [userId], async (books) => {
+    const decided = await withBooks(context, [userId], async (books) => {
       const action = `${approve ? 'Approved' : 'Rejected'} an identity check`;
       logStaffAction(books, staff, { action, userId, subject: check.id, reason: note });
       if (!approve) return rejectCheck(books, check, note, staff.id);
@@ -61,7 +61,7 @@ export const kycStaffRoutes = [
         nextAttemptAt: later(books.now, KYC_RETRY_MS),
       });
     });
-    if (approved) await advanceCheck(context, approved);
+    if (approve) await advanceCheck(context, decided);
     return DONE;
   }),
 

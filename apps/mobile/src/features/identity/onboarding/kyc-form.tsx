@@ -26,6 +26,7 @@ const ID_TYPES = [
   { value: 'bvn', label: 'BVN' },
   { value: 'nin', label: 'NIN' },
 ] as const;
+const FIRST_ID_TYPE = 'bvn' as IdType;
 const WHERE_TO_FIND = {
   bvn: 'Dial *565*0# from the number that your bank knows.',
   nin: 'Dial *346#, or see your NIN slip.',
@@ -53,7 +54,7 @@ export function KycForm({ user, header, onSkip, onVerified }: KycFormProps): Rea
   const isSandbox = useIsSandbox();
   const { firstName, lastName } = user;
   const form = useForm(
-    { idType: 'bvn' as IdType, idNumber: '', birthDate: '', selfieId: '', firstName, lastName },
+    { idType: FIRST_ID_TYPE, idNumber: '', birthDate: '', selfieId: '', firstName, lastName },
     {
       idType: rule.any<IdType>(),
       idNumber: RULES.idNumber,
