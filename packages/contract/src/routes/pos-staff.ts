@@ -39,7 +39,7 @@ export const PosImport = Closed({
 });
 export type PosImport = Static<typeof PosImport>;
 
-const reportFields = {
+const PosFileReport = Closed({
   problems: Type.Array(Closed({ line: Type.Integer(), message: Type.String() })),
   problemCount: Type.Integer(),
   /** Every row that was understood. */
@@ -50,8 +50,7 @@ const reportFields = {
   /** Null for a preview, and when nothing was new. */
   importId: Nullable(Id),
   approvalId: Nullable(Id),
-};
-const PosFileReport = Closed(reportFields);
+});
 export type PosFileReport = Static<typeof PosFileReport>;
 
 const fileFields = {
@@ -109,7 +108,7 @@ export const posStaffRoutes = {
     }),
     upload,
     response: Closed({
-      ...reportFields,
+      ...PosFileReport.properties,
       rows: Type.Array(
         Closed({
           terminalId: Type.String(),
@@ -127,7 +126,7 @@ export const posStaffRoutes = {
     query: Closed(fileFields),
     upload,
     response: Closed({
-      ...reportFields,
+      ...PosFileReport.properties,
       rows: Type.Array(Closed({ terminalId: Type.String(), date: LagosDay, ...saleFields })),
     }),
   },

@@ -1,6 +1,6 @@
 import type { PosDay } from '@naira/contract';
 import { ZERO_KOBO, addDays, formatDay, formatNaira, inLagos, sumKobo } from '@naira/rules';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { primeApi, useApiPages } from '../../api';
 import { useNavigator } from '../../navigation';
 import { useToday } from '../../state';
@@ -20,6 +20,7 @@ import {
 import { countSales, tellDay } from './wording';
 
 const CHART_DAYS = 14;
+const FIRST_DAYS_SHOWN = 7;
 
 export function VolumeChart({ id }: { id: string }): ReactNode {
   const today = useToday();
@@ -56,6 +57,8 @@ export function Settlements({ id }: { id: string }): ReactNode {
   const navigator = useNavigator();
   const today = useToday();
   const { items, query } = useApiPages('GET /v1/pos/terminals/:id/days', { params: { id } });
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? items : items.slice(0, FIRST_DAYS_SHOWN);
 
   function open(takings: PosDay): void {
     const { day } = takings;
@@ -92,7 +95,7 @@ export function Settlements({ id }: { id: string }): ReactNode {
       <QueryView query={query}>
         {() =>
           items.length > 0 ? (
-            <Card isList>{items.map(rowOf)}</Card>
+            <Card isList>{shown.map(rowOf)}</Card>
           ) : (
             <Card>
               <Text color="secondary">
@@ -102,7 +105,10 @@ export function Settlements({ id }: { id: string }): ReactNode {
           )
         }
       </QueryView>
-      {query.hasNextPage && (
+      {shown.length < items.length && (
+        <Button label="Show older" variant="plain" onPress={() => setShowsAll(true)} />
+      )}
+      {showsAll && query.hasNextPage && (
         <Button label="Show older" variant="plain" needsNetwork onPress={() => query.fetchNextPage()} />
       )}
     </Section>

@@ -4,8 +4,9 @@ import { withBooks } from '../../ledger/locking.ts';
 import { spendAttempt } from '../../platform/attempts.ts';
 import { DONE, type Route, route } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
-import { endLink, requestLink, saveLink } from './links.ts';
+import { endLink, saveLink } from './links.ts';
 import { makeSandboxSale } from './live-sales.ts';
+import { requestLink } from './request-link.ts';
 import { listDays, listSales } from './takings.ts';
 import { presentTerminal, presentTerminals, readTerminal } from './terminal-rows.ts';
 

@@ -1,51 +1,17 @@
-import { type BodyOf, Refusal } from '@naira/contract';
-import { MOST_TERMINALS, addDays, parseSerial, parseTerminalId, plainText } from '@naira/rules';
+import { Refusal } from '@naira/contract';
+import { addDays } from '@naira/rules';
 import { sql } from 'kysely';
 import { readCustomer } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import { notify } from '../../operations/notify.ts';
-import { newId } from '../../platform/ids.ts';
 import type { TerminalRow } from './schema.ts';
 import { EARLIEST_DAY, LATEST_DAY, posChanged, readTerminal } from './terminal-rows.ts';
 
-type Codes = Pick<TerminalRow, 'serial' | 'terminalId'>;
+export type Codes = Pick<TerminalRow, 'serial' | 'terminalId'>;
 
 /** Links change seldom, and one change reads several rows, so they take turns. */
-async function lockLinks(books: Books): Promise<void> {
+export async function lockLinks(books: Books): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('pos links'))`.execute(books.db);
-}
-
-/** Anyone can read a serial number, so a request neither grants anything nor keeps the real owner out. */
-export async function requestLink(
-  books: Books,
-  userId: string,
-  typed: BodyOf<'POST /v1/pos/terminals'>,
-): Promise<TerminalRow> {
-  const codes = parseCodes(typed);
-  await lockLinks(books);
-  await requireOpenAccount(books, userId);
-  const rivals = await openLinksTo(books, codes);
-  const own = rivals.find((link) => link.userId === userId);
-  if (own?.serial === codes.serial && own.terminalId === codes.terminalId) return own;
-  if (own) throw new Refusal('conflict', `You already added this as "${own.label}". Unlink that first.`);
-  requireFree(rivals);
-
-  const held = await books.db
-    .selectFrom('posTerminals')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('status', '!=', 'unlinked')
-    .execute();
-  if (held.length >= MOST_TERMINALS) {
-    throw new Refusal('limit_exceeded', `You can have at most ${MOST_TERMINALS} terminals.`);
-  }
-  posChanged(books, [userId]);
-  const label = plainText(typed.label) || `POS ${codes.terminalId}`;
-  return books.db
-    .insertInto('posTerminals')
-    .values({ ...codes, id: newId(books.now), userId, label, status: 'pending_link', createdAt: books.now })
-    .returningAll()
-    .executeTakeFirstOrThrow();
 }
 
 export async function decideLink(
@@ -121,22 +87,7 @@ export function saveLink(
     .executeTakeFirstOrThrow();
 }
 
-function parseCodes(typed: Codes): Codes {
-  const [serial, terminalId] = [parseSerial(typed.serial), parseTerminalId(typed.terminalId)];
-  if (!serial) {
-    throw new Refusal('invalid_input', 'Enter the letters and digits of the serial number.', {
-      field: 'serial',
-    });
-  }
-  if (!terminalId) {
-    throw new Refusal('invalid_input', 'A terminal ID is letters and digits, usually 8.', {
-      field: 'terminalId',
-    });
-  }
-  return { serial, terminalId };
-}
-
-function openLinksTo(books: Books, { serial, terminalId }: Codes): Promise<TerminalRow[]> {
+export function openLinksTo(books: Books, { serial, terminalId }: Codes): Promise<TerminalRow[]> {
   return books.db
     .selectFrom('posTerminals')
     .selectAll()
@@ -145,7 +96,7 @@ function openLinksTo(books: Books, { serial, terminalId }: Codes): Promise<Termi
     .execute();
 }
 
-function requireFree(links: TerminalRow[]): void {
+export function requireFree(links: TerminalRow[]): void {
   if (links.some((link) => link.status === 'active')) {
     throw new Refusal(
       'conflict',
@@ -154,7 +105,7 @@ function requireFree(links: TerminalRow[]): void {
   }
 }
 
-async function requireOpenAccount(books: Books, userId: string): Promise<void> {
+export async function requireOpenAccount(books: Books, userId: string): Promise<void> {
   if ((await readCustomer(books.db, userId)).deletionRequestedAt) {
     throw new Refusal('account_frozen', 'The account is being deleted, so it cannot link a terminal.');
   }

@@ -15,6 +15,7 @@ import {
 } from '@naira/rules';
 import type { Context } from '../../platform/context.ts';
 import { newId, randomDigits } from '../../platform/ids.ts';
+import { STAFF } from '../../platform/live.ts';
 import { transact } from '../../platform/work.ts';
 import { saleDiffers } from './files/sales-file.ts';
 import type { TerminalRow } from './schema.ts';
@@ -62,7 +63,7 @@ export function receiveSale(context: Context, event: PosSaleEvent): Promise<void
       .where('terminalId', '=', key.terminalId)
       .where('lastDay', '>=', date)
       .execute();
-    for (const { userId } of holders) work.changed(userId, [POS]);
+    for (const audience of [STAFF, ...holders.map(({ userId }) => userId)]) work.changed(audience, [POS]);
   });
 }
 

@@ -74,7 +74,35 @@ describe('links', () => {
   });
 });
 
+test('erasing a customer frees their terminal and forgets its name', async () => {
+  const { owner, terminal, tid } = await merchant();
+  await owner.api('POST /v1/deletion-request', { body: { pin: owner.pin } });
+  const { items } = await staff.api('GET /ops/v1/deletions');
+  await staff.api('POST /ops/v1/deletions/:id/decision', {
+    params: { id: items[0]!.id },
+    body: { approve: true, note: 'Asked' },
+  });
+  const erased = await staff.api('GET /ops/v1/pos/terminals/:id', { params: { id: terminal.id } });
+  expect(erased.terminal).toMatchObject({ status: 'unlinked', label: '' });
+  expect(await linkTerminal(await server.customer(), staff, tid)).toMatchObject({ status: 'active' });
+});
+
 describe('settlement', () => {
+  test('a file whose node stopped while storing it pays nothing, and can be uploaded again', async () => {
+    const { owner, tid } = await merchant();
+    const lines = [`${tid},${day(-1)},1000,0`];
+    const { importId } = await upload(lines);
+    await server.context.db
+      .updateTable('posImports')
+      .set({ status: 'storing', nextDueAt: now() })
+      .where('id', '=', importId)
+      .execute();
+    expect(await refusalOf(upload(lines))).toMatchObject({ code: 'busy' });
+    await runDailyJob();
+    expect(await owner.balance()).toBe(0);
+    expect((await upload(lines)).fresh.count).toBe(1);
+  });
+
   test('Check 12: POS settlement', async () => {
     const { owner, terminal, tid } = await merchant();
     const lines = [`${tid},${day()},100000.00,500.00`];

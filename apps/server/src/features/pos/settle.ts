@@ -43,9 +43,10 @@ export const settleTerminals: Job<Context> = {
 async function payDueRows(context: Context, importId: string): Promise<number> {
   const due = await context.db
     .selectFrom('posSettlements as settlement')
-    .select(({ selectFrom }) => [
+    .select((select) => [
       'settlement.id',
-      selectFrom('posTerminals as link')
+      select
+        .selectFrom('posTerminals as link')
         .select('link.userId')
         .whereRef('link.terminalId', '=', 'settlement.terminalId')
         .where(sql<boolean>`settlement.date between link.first_day and link.last_day`)

@@ -55,7 +55,7 @@ function readCsv(saved: string, isHeader: (row: Cell[]) => boolean): Sheet {
 async function readXlsx(bytes: Buffer): Promise<Sheet[]> {
   try {
     requireWithinLimits(bytes);
-    return (await readWorkbook(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data as Cell[][] }));
+    return (await readWorkbook(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: data }));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     return refuseFile('This is not a sound xlsx workbook. Open it and save it again, as xlsx or CSV.');
