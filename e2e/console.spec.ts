@@ -7,11 +7,13 @@ import AxeBuilder from '@axe-core/playwright';
 import { MINUTE_MS, formatPhone, naira } from '@naira/rules';
 import { type Page, expect } from '@playwright/test';
 import { TOTP } from 'otpauth';
+import { createScratchDatabase } from '../apps/server/src/testing/scratch-database.ts';
 import { BUILT_CLI } from '../apps/server/src/testing/server-process.ts';
 import { DESKTOP, decide, openConsole } from './support/console.ts';
 import { test } from './support/fixtures.ts';
 
 test.use({ viewport: DESKTOP });
+test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
 
 async function typePassword(page: Page, email: string, password: string) {
   await page.getByLabel('Email').fill(email);
@@ -53,10 +55,12 @@ test("a newcomer signs in with the sandbox's printed password, and sets up an au
 });
 
 test('the command creates the first two administrators, and no more', async () => {
+  const postgres = process.env.TEST_DATABASE_URL;
+  const database = postgres ? await createScratchDatabase(postgres) : undefined;
   const dataDir = mkdtempSync(join(tmpdir(), 'naira-wallet-'));
   const run = (...words: string[]) =>
     promisify(execFile)(process.execPath, [BUILT_CLI, ...words, '--data-dir', dataDir], {
-      env: { ...process.env, DATABASE_URL: '' },
+      env: { ...process.env, DATABASE_URL: database?.url ?? '' },
     });
   const people = ['Ada Obi <Ada@example.com>', 'Tunde Bello <tunde@example.com>'];
   expect((await run('create-admins', ...people)).stdout).toMatch(
@@ -65,6 +69,7 @@ test('the command creates the first two administrators, and no more', async () =
   await expect(run('create-admins', ...people)).rejects.toThrow('There are administrators already');
   expect((await run('reset-staff', 'ada@example.com')).stdout).toMatch(/ada@example.com {2}\w{10}-\w{10}/);
   rmSync(dataDir, { recursive: true });
+  await database?.drop();
 });
 
 test('two people refund a stuck payment, each seeing the other act', async ({ browser, server }) => {

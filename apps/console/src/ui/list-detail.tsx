@@ -101,7 +101,7 @@ export function useFilter<const Value extends string>(
       aria-label={inWords(name)}
       size="xs"
       bg="var(--neutral-tint)"
-      value={value as string}
+      value={value}
       data={options.map((option: string) => ({ value: option, label: inWords(option) }))}
       onChange={(chosen) => setParams({ ...Object.fromEntries(params), [name]: chosen })}
     />

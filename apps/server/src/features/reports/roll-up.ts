@@ -9,6 +9,9 @@ import { type Stretch, accountChanges, transactionChanges, unownedChanges } from
 /** How far one node's clock may trail another's. A worse fault lasts only until the daily recount. */
 const CLOCK_SKEW_MS = 10 * SECOND_MS;
 
+/** The planner overestimates a timeline's steps, and would spend longer compiling these queries than running them. */
+const WITHOUT_JIT = sql`set local jit = off`;
+
 /** A horizon from the future means that the database was restored into another cluster. */
 const IS_QUIET = sql<boolean>`planned_at < now() - ${CLOCK_SKEW_MS} * interval '1 millisecond'
   and (horizon < pg_snapshot_xmin(pg_current_snapshot()) or horizon > pg_current_xact_id())`;
@@ -49,6 +52,7 @@ export const rollUpTotals: Job<Context> = {
 };
 
 async function addStretch(db: Db, stretch: Stretch): Promise<void> {
+  await WITHOUT_JIT.execute(db);
   if (!stretch.from) {
     await sql`
       with accounts as (delete from account_days), transactions as (delete from transaction_days)
@@ -85,8 +89,7 @@ export function readTotals<Result>(
     .setIsolationLevel('repeatable read')
     .setAccessMode('read only')
     .execute(async (snapshot) => {
-      // The planner's guesses at the rows in a timeline would have it compile these queries, which takes longer than they do.
-      await sql`set local jit = off`.execute(snapshot);
+      await WITHOUT_JIT.execute(snapshot);
       const { rolledTo } = await snapshot.selectFrom('rollUp').select('rolledTo').executeTakeFirstOrThrow();
       const since = { from: rolledTo, to: null };
       return read({
