@@ -10,6 +10,7 @@ import { ledger } from './features/ledger/ledger.ts';
 import { loans } from './features/loans/loans.ts';
 import { messages } from './features/messages/messages.ts';
 import { pos } from './features/pos/pos.ts';
+import { reconciliation } from './features/reconciliation/reconciliation.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
 import { settings } from './features/settings/settings.ts';
@@ -23,6 +24,7 @@ export const FEATURES: readonly ConsoleFeature[] = [
   cases,
   approvals,
   ledger,
+  reconciliation,
   chat,
   kyc,
   loans,

@@ -14,6 +14,9 @@ import { loans } from './features/loans/loans.ts';
 import { notifications } from './features/notifications/notifications.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
 import { pos } from './features/pos/pos.ts';
+import { providerEvents } from './features/provider-events/provider-events.ts';
+import { push } from './features/push/push.ts';
+import { reconciliation } from './features/reconciliation/reconciliation.ts';
 import { reports } from './features/reports/reports.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { safeguards } from './features/safeguards/safeguards.ts';
@@ -55,6 +58,9 @@ export const FEATURES: readonly Feature[] = [
   notifications,
   paymentEvents,
   pos,
+  providerEvents,
+  push,
+  reconciliation,
   reports,
   rewards,
   safeguards,

@@ -22,6 +22,7 @@ export * from './routes/ledger.ts';
 export * from './routes/loan-reviews.ts';
 export * from './routes/loans.ts';
 export * from './routes/notifications.ts';
+export * from './routes/reconciliation.ts';
 export * from './routes/reports.ts';
 export * from './routes/rewards.ts';
 export * from './routes/pos.ts';

@@ -15,6 +15,7 @@ import { ledgerRoutes } from './routes/ledger.ts';
 import { loanReviewRoutes } from './routes/loan-reviews.ts';
 import { loanRoutes } from './routes/loans.ts';
 import { notificationRoutes } from './routes/notifications.ts';
+import { reconciliationRoutes } from './routes/reconciliation.ts';
 import { reportRoutes } from './routes/reports.ts';
 import { rewardRoutes } from './routes/rewards.ts';
 import { posRoutes } from './routes/pos.ts';
@@ -46,6 +47,7 @@ export const ROUTES = {
   ...loanReviewRoutes,
   ...loanRoutes,
   ...notificationRoutes,
+  ...reconciliationRoutes,
   ...reportRoutes,
   ...rewardRoutes,
   ...posRoutes,

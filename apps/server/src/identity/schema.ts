@@ -55,6 +55,7 @@ export interface SessionRow {
   deviceId: string;
   refreshHash: string;
   previousRefreshHash: string | null;
+  pushToken: string | null;
   /** In real time, so that moving the sandbox clock signs nobody out. */
   expiresAt: Date;
   lastUsedAt: Date;
@@ -108,9 +109,11 @@ create table sessions (
   device_id uuid not null unique references devices on delete cascade,
   refresh_hash text not null,
   previous_refresh_hash text,
+  push_token text,
   expires_at timestamptz not null,
   last_used_at timestamptz not null,
   created_at timestamptz not null
 );
 create index on sessions (user_id);
+create index on sessions (push_token) where push_token is not null;
 `;

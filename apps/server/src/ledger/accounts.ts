@@ -4,6 +4,8 @@
  */
 export const SHARED_ACCOUNTS = {
   provider_float: 'Money held at the payment providers',
+  provider_fees: 'Fees paid to the payment providers',
+  provider_commissions: 'Commission earned on bills',
   pending: 'Debited, and awaiting the provider',
   internal_clearing: 'Passing between two customers',
   suspense: 'Received for an unknown or closed account',

@@ -16,13 +16,17 @@ export interface Notice {
   link?: string;
   /** Another customer whom the text names. The notice is erased when they are. */
   mentionedId?: string | null;
-  /** Besides the app's own list. */
-  channels?: Channel[];
+  /** Besides the app's own list and a push, which every notice gets unless it is secret. */
+  channels?: Exclude<Channel, 'push'>[];
   isSecret?: boolean;
 }
 
 /** Queues a notice with the change that causes it. It is sent after the commit, so it can never block a payment. */
-export function notify(work: Work, { userId, channels = [], isSecret = false, ...notice }: Notice): void {
+export function notify(
+  work: Work,
+  { userId, channels: chosen = [], isSecret = false, ...notice }: Notice,
+): void {
+  const channels: Channel[] = userId && !isSecret ? [...chosen, 'push'] : chosen;
   const row: OutboxRow = {
     id: newId(work.now),
     userId: userId ?? null,

@@ -3,20 +3,28 @@ import type { Channel, Message } from '../providers/notifier.ts';
 import type { OutboxRow } from './schema.ts';
 
 export interface Contact {
-  phone: string;
-  email: string;
+  phone: string | null;
+  email: string | null;
+  pushTokens?: string[];
 }
+
+/** A push shows on a locked screen and passes through other companies, so it carries only the title. */
+const PUSH_TEXT = 'Open Naira Wallet for the details.';
 
 /** What a notice says on each of `channels`. A channel that the person has no address for is left out. */
 export function messagesFor(
   keys: Keys,
-  notice: Pick<OutboxRow, 'phone' | 'title' | 'text' | 'isSecret'>,
+  notice: Pick<OutboxRow, 'phone' | 'title' | 'text' | 'isSecret' | 'link'>,
   channels: readonly Channel[],
-  contact: Partial<Record<keyof Contact, string | null>> | undefined,
+  contact: Contact | undefined,
 ): Message[] {
   const text = notice.isSecret ? keys.open(notice.text) : notice.text;
-  const addresses = { sms: notice.phone ?? contact?.phone, email: contact?.email, push: undefined };
-  return channels.flatMap((channel) => {
+  const addresses = { sms: notice.phone ?? contact?.phone, email: contact?.email };
+  return channels.flatMap((channel): Message[] => {
+    if (channel === 'push') {
+      const push = { channel, title: notice.title, text: PUSH_TEXT, link: notice.link ?? undefined };
+      return (contact?.pushTokens ?? []).map((to) => ({ to, ...push }));
+    }
     const to = addresses[channel];
     return to ? [{ channel, to, title: notice.title, text }] : [];
   });

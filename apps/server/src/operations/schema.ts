@@ -15,6 +15,8 @@ export type CaseKind =
   | 'late_success'
   | 'disputed_success'
   | 'mismatched_event'
+  | 'reconciliation'
+  | 'low_float'
   | 'suspense'
   | 'returned_after_deletion'
   | 'recovery';
@@ -62,7 +64,7 @@ export interface StaffLogRow {
   createdAt: Date;
 }
 
-/** One notice: its row is the customer's in-app notification and the queue for its SMS and email. */
+/** One notice: its row is the customer's in-app notification and the queue for its SMS, email and push. */
 export interface OutboxRow {
   id: string;
   userId: string | null;

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS, later } from '@naira/rules';
+import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import { type Context, oncePerContext } from '../platform/context.ts';
 import { claimDue, earliestDue } from '../platform/database/claim-due.ts';
@@ -13,7 +14,10 @@ import type { OutboxRow } from './schema.ts';
 const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
 const CLAIM = { table: 'outbox', column: 'nextAttemptAt', most: 1000, leaseMs: 5 * MINUTE_MS } as const;
 const SENDS_AT_ONCE = 40;
-const PROGRESS = { key: 'id', columns: ['unsent', 'attempts', 'nextAttemptAt', 'failure'] } as const;
+const PROGRESS = {
+  key: 'id',
+  columns: ['channels', 'unsent', 'attempts', 'nextAttemptAt', 'failure'],
+} as const;
 
 export const SEND_MESSAGES = 'send messages';
 
@@ -62,6 +66,11 @@ async function contactsOf({ db }: Context, notices: OutboxRow[]): Promise<Map<st
   const users = await db
     .selectFrom('users')
     .select(['id', 'phone', 'email'])
+    .select(
+      sql<string[]>`array(
+        select push_token from sessions where user_id = users.id and push_token is not null and expires_at > now()
+      )`.as('pushTokens'),
+    )
     .where('id', '=', anyOf(userIds))
     .execute();
   return new Map(users.map((user) => [user.id, user]));
@@ -79,14 +88,16 @@ async function attempt(
     try {
       await context.providers.notifier.send(message);
     } catch (error) {
-      unsent.push(message.channel);
+      if (!unsent.includes(message.channel)) unsent.push(message.channel);
       failure = error instanceof Error ? error.message : String(error);
       // A provider's complaint may quote the message, and staff and the log both read it.
       if (notice.isSecret) failure = failure.replace(/\S*\d\S*/g, '•••');
     }
   }
 
-  const progress = { id: notice.id, unsent, attempts: notice.attempts + 1 };
+  // The record must not claim a push that had no phone to go to.
+  const channels = notice.channels.filter((channel) => channel !== 'push' || contact?.pushTokens?.length);
+  const progress = { id: notice.id, channels, unsent, attempts: notice.attempts + 1 };
   const delayMs = RETRY_DELAYS_MS[notice.attempts];
   if (unsent.length === 0) return progress;
   if (delayMs !== undefined) return { ...progress, nextAttemptAt: later(context.clock.now(), delayMs) };

@@ -26,4 +26,15 @@ export const notificationRoutes = {
     body: Closed({ upToId: Id }),
     response: Done,
   },
+  'PUT /v1/push-token': {
+    summary: 'Send notifications to this phone for as long as this sign-in lasts',
+    access: 'customer',
+    body: Closed({
+      token: Type.String({
+        pattern: '^Expo(nent)?PushToken\\[[^\\s\\]]{1,200}\\]$',
+        description: 'an Expo push token',
+      }),
+    }),
+    response: Done,
+  },
 } satisfies RouteTable;

@@ -1,6 +1,7 @@
 import { Button } from '@mantine/core';
 import type { Case } from '@naira/contract';
 import type { ReactNode } from 'react';
+import { Link } from 'react-router';
 import { api } from '../../api/client.ts';
 import { useAction } from '../../api/hooks.ts';
 import { useAmountField } from '../../ui/amount-field.tsx';
@@ -83,6 +84,19 @@ export function MismatchedEvent({ item }: { item: Case }): ReactNode {
       advice="Look the reference up with the provider. If a balance is wrong, adjust it from the customer's page, then close this."
     >
       <Dismiss item={item} label="Close the case" />
+    </NextStep>
+  );
+}
+
+export function LowFloat({ item }: { item: Case }): ReactNode {
+  return (
+    <NextStep
+      item={item}
+      advice="Fund the account from the provider's dashboard. This closes at the next balance check."
+    >
+      <Button component={Link} to="/reconciliation" variant="default">
+        See the balances
+      </Button>
     </NextStep>
   );
 }

@@ -17,8 +17,8 @@ import { clearSuspense, depositOf, proposeClearing } from './suspense.ts';
 
 type Row = Omit<Case, 'createdAt' | 'resolvedAt'> & { createdAt: Date; resolvedAt: Date | null };
 
-/** Either may be the provider's mistake, with nothing to book. Other kinds close only when they are decided. */
-const DISMISSIBLE = ['mismatched_event', 'late_success'] as const;
+/** Each may be the provider's mistake, with nothing to book. Other kinds close only when they are decided. */
+const DISMISSIBLE = ['mismatched_event', 'late_success', 'reconciliation'] as const;
 
 export const cases: Feature = {
   approvals: [settleStuck, settleDisputed, clearSuspense, recoverLateSuccess, payFormerCustomer],

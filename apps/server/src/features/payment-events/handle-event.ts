@@ -1,6 +1,8 @@
 import { type PaymentEvent, Refusal } from '@naira/contract';
 import { type Kobo, formatNaira, koboFromDecimal } from '@naira/rules';
+import { confirmDeposit, shortened } from '../../checkout/deposits/confirm-deposit.ts';
 import { receiveDeposit } from '../../checkout/deposits/receive-deposit.ts';
+import { checkOnPrompt } from '../../checkout/prompted-check.ts';
 import { checkWithProvider } from '../../checkout/requery.ts';
 import { resolvePayment } from '../../checkout/resolve.ts';
 import type { TransactionRow } from '../../ledger/schema.ts';
@@ -12,8 +14,6 @@ import { transact } from '../../platform/work.ts';
 import type { Outcome } from '../../providers/payments-provider.ts';
 
 type EventData = PaymentEvent['data'];
-
-const LONGEST_TEXT = 100;
 
 const paymentFinder = oncePerContext(({ db }) =>
   createBatcher({
@@ -39,6 +39,12 @@ export async function handlePaymentEvent(context: Context, data: EventData): Pro
   }
 
   const known = await paymentFinder(context).submit(data.reference);
+  // With real money an event is only a prompt to ask the provider, whoever signed it.
+  if (context.settings.mode === 'live')
+    return known?.direction === 'out'
+      ? checkOnPrompt(context, known)
+      : confirmDeposit(context, data.reference);
+
   const mismatch = findMismatch(data, amountKobo, known);
   if (mismatch) {
     const summary = `An event for ${data.reference} ${mismatch}. Nothing was moved.`;
@@ -91,11 +97,4 @@ async function takeResult(
   });
   // The event carries no token, and a provider that has just finished will have one.
   if (resolved.status === 'pending' && resolved.deliverable) await checkWithProvider(context, resolved);
-}
-
-/** A bank's long narration is no reason to turn its money away. */
-function shortened(text: string | null | undefined): string {
-  return Array.from(text?.trim() ?? '')
-    .slice(0, LONGEST_TEXT)
-    .join('');
 }
