@@ -23,7 +23,7 @@ export interface FileContents<Row> {
 export type ReaderAnswer =
   (Omit<FileContents<never>, 'batches'> & { batches: string[] }) | { code: RefusalCode; message: string };
 
-const HEAP_MB = 320;
+const MEMORY_LIMITS = ['--max-old-space-size=320', '--max-semi-space-size=4'];
 const LONGEST_READ_MS = 2 * MINUTE_MS;
 const MOST_WAITING = 8;
 /** After a small file the process waits a while for the next. After a large one it ends, to give its memory back. */
@@ -84,7 +84,7 @@ async function ask(reader: Reader, task: ReaderTask): Promise<ReaderAnswer> {
 /** It never keeps the server alive, and ends by itself when the server does. */
 function startReader(): ChildProcess {
   const child = fork(READER, {
-    execArgv: [`--max-old-space-size=${HEAP_MB}`, ...(IS_SOURCE ? ['--import', 'tsx'] : [])],
+    execArgv: [...MEMORY_LIMITS, ...(IS_SOURCE ? ['--import', 'tsx'] : [])],
     // It needs no secret, and a workbook's times must not shift with the machine's zone.
     env: { TZ: 'UTC' },
     serialization: 'advanced',
