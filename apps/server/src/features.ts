@@ -12,6 +12,8 @@ import { deletion } from './features/deletion/deletion.ts';
 import { home } from './features/home/home.ts';
 import { loans } from './features/loans/loans.ts';
 import { notifications } from './features/notifications/notifications.ts';
+import { outages } from './features/outages/outages.ts';
+import { payees } from './features/payees/payees.ts';
 import { paymentEvents } from './features/payment-events/payment-events.ts';
 import { pos } from './features/pos/pos.ts';
 import { providerEvents } from './features/provider-events/provider-events.ts';
@@ -21,6 +23,7 @@ import { reports } from './features/reports/reports.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { safeguards } from './features/safeguards/safeguards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
+import { schedules } from './features/schedules/schedules.ts';
 import { transactions } from './features/transactions/transactions.ts';
 import { transfers } from './features/transfers/transfers.ts';
 import { uploads } from './features/uploads/uploads.ts';
@@ -56,6 +59,8 @@ export const FEATURES: readonly Feature[] = [
   configEditor,
   home,
   notifications,
+  outages,
+  payees,
   paymentEvents,
   pos,
   providerEvents,
@@ -65,6 +70,7 @@ export const FEATURES: readonly Feature[] = [
   rewards,
   safeguards,
   sandbox,
+  schedules,
   transactions,
   transfers,
   uploads,

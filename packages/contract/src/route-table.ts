@@ -16,11 +16,13 @@ import { loanReviewRoutes } from './routes/loan-reviews.ts';
 import { loanRoutes } from './routes/loans.ts';
 import { notificationRoutes } from './routes/notifications.ts';
 import { reconciliationRoutes } from './routes/reconciliation.ts';
+import { payeeRoutes } from './routes/payees.ts';
 import { reportRoutes } from './routes/reports.ts';
 import { rewardRoutes } from './routes/rewards.ts';
 import { posRoutes } from './routes/pos.ts';
 import { posStaffRoutes } from './routes/pos-staff.ts';
 import { sandboxRoutes } from './routes/sandbox.ts';
+import { scheduleRoutes } from './routes/schedules.ts';
 import { sessionRoutes } from './routes/sessions.ts';
 import { staffRoutes } from './routes/staff.ts';
 import { transactionRoutes } from './routes/transactions.ts';
@@ -48,11 +50,13 @@ export const ROUTES = {
   ...loanRoutes,
   ...notificationRoutes,
   ...reconciliationRoutes,
+  ...payeeRoutes,
   ...reportRoutes,
   ...rewardRoutes,
   ...posRoutes,
   ...posStaffRoutes,
   ...sandboxRoutes,
+  ...scheduleRoutes,
   ...sessionRoutes,
   ...staffRoutes,
   ...transactionRoutes,

@@ -1,4 +1,4 @@
-import { parsePhone } from './phone.ts';
+import { formatPhone, parsePhone } from './phone.ts';
 import { parseDigits } from './typed-text.ts';
 
 /** Their codes have the usual length, but their account numbers follow no check digit. */
@@ -38,4 +38,9 @@ export function parseAccountNumber(text: string, bankCode = ''): string | undefi
 /** `902 144 7813` */
 export function formatAccountNumber(accountNumber: string): string {
   return accountNumber.replace(/^(\d{3})(\d{3})(\d{4})$/, '$1 $2 $3');
+}
+
+/** Spaces an account number, or the phone number that stands for one. */
+export function formatPayeeNumber(payeeNumber: string): string {
+  return formatPhone(formatAccountNumber(payeeNumber));
 }

@@ -23,6 +23,12 @@ export function namesMatch(first: string, second: string): boolean {
   return shared >= 2 && shared === Math.min(one.size, other.size);
 }
 
+/** Stricter than `namesMatch`: the same words and numbers, in any case or order. */
+export function isSameName(first: string, second: string): boolean {
+  const words = (name: string): string => (foldText(name).match(/[\p{L}\d]+/gu) ?? []).sort().join(' ');
+  return words(first) === words(second);
+}
+
 function nameWords(name: string): Set<string> {
   return new Set(foldText(name).match(/\p{L}+/gu));
 }

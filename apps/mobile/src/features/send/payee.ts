@@ -1,4 +1,4 @@
-import { WALLET_BANK, formatAccountNumber, formatPhone, parseAccountNumber, parsePhone } from '@naira/rules';
+import { WALLET_BANK, parseAccountNumber, parsePhone } from '@naira/rules';
 
 /** What the server is sent: ten digits, or at our own bank a phone number too. */
 export function parsePayeeNumber(text: string, bankCode: string): string | undefined {
@@ -7,8 +7,4 @@ export function parsePayeeNumber(text: string, bankCode: string): string | undef
   return bankCode === WALLET_BANK.code || bankCode === ''
     ? (accountNumber ?? parsePhone(text))
     : accountNumber;
-}
-
-export function formatPayeeNumber(payeeNumber: string): string {
-  return formatPhone(formatAccountNumber(payeeNumber));
 }

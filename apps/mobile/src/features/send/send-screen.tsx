@@ -2,6 +2,7 @@ import {
   WALLET_BANK,
   formatNaira,
   formatNairaShort,
+  formatPayeeNumber,
   parseNaira,
   totalCharges,
   transferCharges,
@@ -13,7 +14,7 @@ import { type FormSlot, type ScreenProps, Slot, type TransferDraft } from '../..
 import { AmountField, Button, Row, Screen, Text, TextField, amountText, rule, useForm } from '../../ui';
 import { BankField } from './bank-field';
 import { useBanks } from './banks';
-import { formatPayeeNumber, parsePayeeNumber } from './payee';
+import { parsePayeeNumber } from './payee';
 import { PayeeName } from './payee-name';
 import { TestPayees } from './test-payees';
 import { useTransferRules } from './use-transfer-rules';

@@ -1,0 +1,150 @@
+import { type BodyOf, Refusal, type ScheduleRequest, type ScheduleTerms } from '@naira/contract';
+import {
+  type Day,
+  MINUTE_MS,
+  MOST_SCHEDULES,
+  type Timing,
+  describeTiming,
+  formatDay,
+  formatNaira,
+  isSameName,
+  priceChangedMessage,
+  problemWithEnd,
+  problemWithStart,
+  resumeDay,
+} from '@naira/rules';
+import { requireMayPay } from '../../checkout/may-pay.ts';
+import { fingerprintOf } from '../../checkout/pay.ts';
+import type { Payer, PaymentPlan } from '../../checkout/payment.ts';
+import { readCustomer } from '../../identity/customers.ts';
+import { withPin } from '../../identity/pin.ts';
+import { securityAlert } from '../../identity/security-alert.ts';
+import type { Books } from '../../ledger/books.ts';
+import { withBooks } from '../../ledger/locking.ts';
+import { spendAttempt } from '../../platform/attempts.ts';
+import type { Context } from '../../platform/context.ts';
+import { type Db, toJson } from '../../platform/database/tables.ts';
+import type { SignedInCustomer } from '../../platform/http/route.ts';
+import { newId } from '../../platform/ids.ts';
+import { OPEN_STATUSES, changeSchedule, readSchedule, schedulesOf, waitingFor } from './rows.ts';
+import type { ScheduleRow } from './schema.ts';
+import { type Terms, planOrder, rehearse } from './terms.ts';
+
+/** Each one looks a name up, so it is limited as other look-ups are. */
+const LOOK_UPS = { what: 'schedule requests', most: 120, windowMs: 10 * MINUTE_MS };
+
+type Identity = Pick<ScheduleRow, 'userId' | 'reference' | 'fingerprint'>;
+type Agreement = Omit<Terms, 'charges'> & Timing & ReturnType<typeof waitingFor>;
+
+export async function previewSchedule(
+  context: Context,
+  { userId, body }: SignedInCustomer & { body: BodyOf<'POST /v1/schedules/preview'> },
+): Promise<ScheduleTerms> {
+  const plan = await lookUp(context, { ...body, userId });
+  return withBooks(context, [userId], async (books) =>
+    rehearse(books, await readCustomer(books.db, userId), plan, body.dueOn),
+  );
+}
+
+/** Repeating it is safe: the same reference and details answer the first schedule, and cost no PIN attempt. */
+export async function createSchedule(
+  context: Context,
+  { userId, sessionId, body }: SignedInCustomer & { body: BodyOf<'POST /v1/schedules'> },
+): Promise<ScheduleRow> {
+  const { order, amountKobo } = body;
+  const paid = Object.values(order).flatMap((details) => Object.entries(details).map(String).sort());
+  const fingerprint = fingerprintOf([paid, amountKobo, timingOf(body)]);
+  const identity = { userId, reference: body.reference, fingerprint };
+  const earlier = await findEarlier(context.db, identity);
+  if (earlier) return earlier;
+
+  const plan = await lookUp(context, { userId, order, amountKobo });
+  return withPin(context, { userId, sessionId, pin: body.pin }, async (books, user) => {
+    // A double tap gets past the first look together with its twin.
+    const twin = await findEarlier(books.db, identity);
+    if (twin) return twin;
+    const open = await schedulesOf(books.db, userId).where('status', 'in', OPEN_STATUSES).execute();
+    if (open.length >= MOST_SCHEDULES)
+      throw new Refusal('limit_exceeded', `You can have ${MOST_SCHEDULES} schedules. Cancel one first.`);
+
+    const agreement = await agree(books, user, plan, body);
+    books.changed(userId, ['schedules']);
+    return books.db
+      .insertInto('schedules')
+      .values({ ...identity, ...agreement, id: newId(books.now), order: toJson(order), revision: 0 })
+      .returningAll()
+      .executeTakeFirstOrThrow();
+  });
+}
+
+export async function renewSchedule(
+  context: Context,
+  request: SignedInCustomer & { params: { id: string }; body: BodyOf<'PUT /v1/schedules/:id'> },
+): Promise<ScheduleRow> {
+  const { userId, sessionId, params, body } = request;
+  const { order } = await readSchedule(context.db, userId, params.id);
+  const plan = await lookUp(context, { userId, order, amountKobo: body.amountKobo });
+  return withPin(context, { userId, sessionId, pin: body.pin }, async (books, user) => {
+    const schedule = await readSchedule(books.db, userId, params.id);
+    if (!OPEN_STATUSES.includes(schedule.status))
+      throw new Refusal('conflict', 'This schedule has ended. Make a new one to pay again.');
+    return changeSchedule(books, schedule, await agree(books, user, plan, body, schedule));
+  });
+}
+
+async function lookUp(context: Context, wanted: Parameters<typeof planOrder>[1]): Promise<PaymentPlan> {
+  await spendAttempt(context, LOOK_UPS, wanted.userId);
+  return planOrder(context, wanted);
+}
+
+async function findEarlier(
+  db: Db,
+  { userId, reference, fingerprint }: Identity,
+): Promise<ScheduleRow | undefined> {
+  const earlier = await schedulesOf(db, userId).where('reference', '=', reference).executeTakeFirst();
+  if (earlier && earlier.fingerprint !== fingerprint)
+    throw new Refusal('reference_conflict', 'This reference was already used for a different schedule.');
+  return earlier;
+}
+
+async function agree(
+  books: Books,
+  payer: Payer,
+  plan: PaymentPlan,
+  request: ScheduleRequest,
+  before?: ScheduleRow,
+): Promise<Agreement> {
+  requireMayPay(books.context, payer);
+  const timing = timingOf(request);
+  const nextOn = firstPaymentDay(timing, books.today, before);
+  const { name, detail, amountKobo, feeKobo, payeeId } = await rehearse(books, payer, plan, nextOn);
+
+  const { expectedFeeKobo = feeKobo, expectedName = name } = request;
+  if (amountKobo !== request.amountKobo)
+    throw new Refusal('price_changed', priceChangedMessage(amountKobo), { field: 'amountKobo' });
+  if (feeKobo !== expectedFeeKobo)
+    throw new Refusal('fee_changed', `The fee is now ${formatNaira(feeKobo)}. Confirm again.`, { feeKobo });
+  if (!isSameName(name, expectedName))
+    throw new Refusal('conflict', `The name on the account is now ${name}. Check it and confirm again.`);
+
+  const what = `${describeTiming(timing)}: ${formatNaira(amountKobo)} to ${name}, next on ${formatDay(nextOn)}.`;
+  securityAlert(books, payer.id, 'Payment scheduled', `You authorised a schedule. ${what}`, payeeId);
+  return { name, detail, amountKobo, feeKobo, payeeId, ...timing, ...waitingFor(nextOn) };
+}
+
+function timingOf({ frequency, startOn, endOn = null }: ScheduleRequest): Timing {
+  return { frequency, startOn, endOn: frequency === 'once' ? null : endOn };
+}
+
+function firstPaymentDay(timing: Timing, today: Day, before?: ScheduleRow): Day {
+  const startProblem = timing.startOn !== before?.startOn && problemWithStart(timing.startOn, today);
+  if (startProblem) throw new Refusal('invalid_input', startProblem, { field: 'startOn' });
+  const endProblem = problemWithEnd(timing.endOn, timing.startOn);
+  if (endProblem) throw new Refusal('invalid_input', endProblem, { field: 'endOn' });
+
+  const nextOn = resumeDay(timing, before ?? { nextOn: null, lastDueOn: null }, today);
+  if (nextOn) return nextOn;
+  throw new Refusal('invalid_input', 'No payment is left within these dates. Choose later ones.', {
+    field: 'startOn',
+  });
+}
