@@ -1,0 +1,2 @@
+/** `unavailable` covers a refusal that only the phone's settings can undo, and the browser. */
+export type PushPermission = 'granted' | 'not asked' | 'unavailable';
