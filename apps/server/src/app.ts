@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { finishSending } from './checkout/send.ts';
 import { FEATURES } from './features.ts';
 import { createGate } from './identity/gate.ts';
+import { applyLevyChoices } from './platform/apply-levy-choices.ts';
 import { loadClock } from './platform/clock.ts';
 import { loadConfig } from './platform/config-store.ts';
 import type { Context } from './platform/context.ts';
@@ -10,8 +11,7 @@ import type { Database } from './platform/database/database.ts';
 import { migrate } from './platform/database/migrate.ts';
 import { createDueWorkRunner } from './platform/due-work.ts';
 import { createHttpServer } from './platform/http/http-server.ts';
-import { checkInstallation } from './platform/installation.ts';
-import { deriveKeys } from './platform/keys.ts';
+import { openInstallation } from './platform/installation.ts';
 import { EVERYONE, startLive } from './platform/live.ts';
 import { FOLLOW_OTHER_NODES } from './platform/platform.ts';
 import type { Settings } from './platform/settings.ts';
@@ -40,13 +40,15 @@ export interface App {
 /** Migrates and wires a node. It neither listens nor runs due work until told to. */
 export async function createApp(options: AppOptions): Promise<App> {
   const context = await createContext(options);
+  await applyLevyChoices(context);
   const server = await createHttpServer(context, createGate(context), options.publicDir);
   return {
     context,
     server,
     async stop() {
-      await Promise.all([server.close(), context.dueWork.stop()]);
+      await server.close();
       await finishSending(context);
+      await context.dueWork.stop();
       await context.live.flush();
     },
   };
@@ -54,9 +56,8 @@ export async function createApp(options: AppOptions): Promise<App> {
 
 export async function createContext({ settings, log, database, ...options }: AppOptions): Promise<Context> {
   const { db } = database;
-  const keys = deriveKeys(settings.walletSecrets);
   await migrate(db, FEATURES);
-  await checkInstallation(db, settings.mode, keys);
+  const keys = await openInstallation(db, settings);
 
   const clock = await loadClock(db, options.realNowMs);
   const providers = settings.providers

@@ -24,6 +24,8 @@ program
   .description('migrate, then serve the app, the console and the API, and run due work')
   .option('--port <number>', 'the port to listen on', parsePort, 3000)
   .option('--host <address>', 'the address to listen on', '127.0.0.1')
+  .option('--metrics-port <number>', 'serve Prometheus metrics on this port', parsePort)
+  .option('--metrics-host <address>', 'the address for metrics; keep it private', '127.0.0.1')
   .addOption(dataDir)
   .action((options: ServeOptions) => serve(options, PUBLIC_DIR));
 

@@ -1,20 +1,25 @@
 import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
+import type { FastifyInstance, FastifyListenOptions } from 'fastify';
 import { createApp } from '../app.ts';
 import { openDatabase } from '../platform/database/open-database.ts';
 import { createLog } from '../platform/log.ts';
 import { readSettings } from '../platform/settings.ts';
 import { StartupError } from '../platform/startup-error.ts';
+import { createMetricsServer } from './metrics.ts';
 import { welcomeAdministrators } from './sandbox-administrators.ts';
 import { welcomeText } from './welcome-text.ts';
 
 export interface ServeOptions {
   port: number;
   host: string;
+  metricsPort?: number;
+  metricsHost: string;
   dataDir: string;
 }
 
-export async function serve({ port, host, dataDir }: ServeOptions, publicDir: string): Promise<void> {
+export async function serve(options: ServeOptions, publicDir: string): Promise<void> {
+  const { port, host, metricsPort, metricsHost, dataDir } = options;
   const settings = readSettings(process.env, dataDir);
   const log = createLog(settings.logLevel);
   const database = await openDatabase(settings, log);
@@ -25,22 +30,36 @@ export async function serve({ port, host, dataDir }: ServeOptions, publicDir: st
     publicDir: existsSync(publicDir) ? publicDir : undefined,
   });
 
-  await app.server.listen({ port, host }).catch((error: Error) => {
-    throw new StartupError(
-      `Cannot listen on ${host}:${port} (${error.message}). Try another --port or --host.`,
-    );
-  });
+  const metrics = metricsPort === undefined ? undefined : createMetricsServer(app);
+  if (metrics) await listen(metrics, { port: metricsPort, host: metricsHost }, '--metrics-');
+  await listen(app.server, { port, host }, '--');
   const consoleText = settings.mode === 'sandbox' ? await welcomeAdministrators(app.context) : '';
   app.context.dueWork.start();
 
   const listening = app.server.server.address() as AddressInfo;
   // Passkeys work on localhost but not on a bare IP address.
   const shownHost = ['127.0.0.1', '0.0.0.0'].includes(host) ? 'localhost' : host;
+  const scheme = settings.transport.tls ? 'https' : 'http';
+  const toldToStop = new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
   console.log(
-    welcomeText(settings, settings.publicUrl ?? `http://${shownHost}:${listening.port}`) + consoleText,
+    welcomeText(settings, settings.publicUrl ?? `${scheme}://${shownHost}:${listening.port}`) + consoleText,
   );
 
-  await new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
+  await toldToStop;
+  log.info('Stopping once the work in hand is done');
   await app.stop();
+  await metrics?.close();
   await database.close();
+}
+
+async function listen(
+  server: FastifyInstance,
+  address: FastifyListenOptions,
+  optionPrefix: string,
+): Promise<void> {
+  await server.listen(address).catch((error: Error) => {
+    throw new StartupError(
+      `Cannot listen on ${address.host}:${address.port} (${error.message}). Try another ${optionPrefix}port or ${optionPrefix}host.`,
+    );
+  });
 }

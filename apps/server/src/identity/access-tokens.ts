@@ -1,7 +1,8 @@
 import { Refusal } from '@naira/contract';
-import { SignJWT, jwtVerify } from 'jose';
+import { SignJWT, decodeProtectedHeader, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
 import { type Context, oncePerContext } from '../platform/context.ts';
+import type { Keys } from '../platform/keys.ts';
 
 export interface AccessClaims {
   audience: 'customer' | 'staff';
@@ -10,10 +11,10 @@ export interface AccessClaims {
   sessionId: string;
 }
 
+type CheckedClaims = AccessClaims & { expiresAtMs: number };
+
 /** Checking a signature costs as much as the rest of a payment, and a token is shown many times. */
-const checkedTokens = oncePerContext(
-  () => new LRUCache<string, AccessClaims & { expiresAtMs: number }>({ max: 20_000 }),
-);
+const checkedTokens = oncePerContext(() => new LRUCache<string, CheckedClaims>({ max: 20_000 }));
 
 /** Its life runs in real time, whatever the sandbox clock says. */
 export function signAccessToken(
@@ -22,7 +23,7 @@ export function signAccessToken(
   lifetimeMs: number,
 ): Promise<string> {
   return new SignJWT({ sid: claims.sessionId })
-    .setProtectedHeader({ alg: 'HS256' })
+    .setProtectedHeader({ alg: 'HS256', kid: keys.versions[0] })
     .setAudience(claims.audience)
     .setSubject(claims.subject)
     .setExpirationTime(new Date(Date.now() + lifetimeMs))
@@ -34,20 +35,26 @@ export async function readAccessToken(context: Context, token: string): Promise<
   const known = checkedTokens(context).get(token);
   if (known && known.expiresAtMs > Date.now()) return known;
 
+  const claims = await verify(context.keys, token).catch(() => undefined);
+  if (!claims || claims.expiresAtMs <= Date.now()) throw signedOut();
+  checkedTokens(context).set(token, claims);
+  return claims;
+}
+
+async function verify(keys: Keys, token: string): Promise<CheckedClaims> {
+  const { key, untilMs } = keys.verifier(decodeProtectedHeader(token).kid);
   const { payload } = await jwtVerify<{
     sid: string;
     aud: AccessClaims['audience'];
     sub: string;
     exp: number;
-  }>(token, context.keys.signingKey, { algorithms: ['HS256'] }).catch(() => Promise.reject(signedOut()));
-  const claims = {
+  }>(token, key, { algorithms: ['HS256'] });
+  return {
     audience: payload.aud,
     subject: payload.sub,
     sessionId: payload.sid,
-    expiresAtMs: payload.exp * 1000,
+    expiresAtMs: Math.min(payload.exp * 1000, untilMs),
   };
-  checkedTokens(context).set(token, claims);
-  return claims;
 }
 
 export function signedOut(): Refusal {

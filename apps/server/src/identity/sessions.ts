@@ -1,11 +1,12 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Tokens } from '@naira/contract';
 import { DAY_MS, MINUTE_MS, later } from '@naira/rules';
+import { sql } from 'kysely';
 import { validate as isUuid } from 'uuid';
 import type { Books } from '../ledger/books.ts';
 import { withBooks } from '../ledger/locking.ts';
 import type { Context } from '../platform/context.ts';
-import type { Db } from '../platform/database/tables.ts';
+import { type Db, anyOf } from '../platform/database/tables.ts';
 import { SIGN_INS_TOPIC } from '../platform/http/live-socket.ts';
 import type { SignedInCustomer } from '../platform/http/route.ts';
 import { newId } from '../platform/ids.ts';
@@ -45,12 +46,16 @@ export async function refreshSession(context: Context, given: string): Promise<T
   const [sessionId = ''] = given.split('.');
   if (!isUuid(sessionId)) throw signedOut();
 
-  const refreshToken = `${sessionId}.${hashOf(context.keys.digest(`refresh:${given}`))}`;
+  // One for each key, the current one first, since a repeat may reach a node whose current key differs.
+  const successors = context.keys
+    .allDigests(`refresh:${given}`)
+    .map((digest) => `${sessionId}.${hashOf(digest)}`);
+  const hashes = successors.map(hashOf);
   const givenHash = hashOf(given);
-  const { userId } = await context.db
+  const { userId, refreshHash } = await context.db
     .updateTable('sessions')
     .set({
-      refreshHash: hashOf(refreshToken),
+      refreshHash: sql`case when refresh_hash = ${anyOf(hashes)} then refresh_hash else ${hashes[0]} end`,
       previousRefreshHash: givenHash,
       expiresAt: later(new Date(), IDLE_LIFETIME_MS),
       lastUsedAt: context.clock.now(),
@@ -58,8 +63,9 @@ export async function refreshSession(context: Context, given: string): Promise<T
     .where('id', '=', sessionId)
     .where('expiresAt', '>', new Date())
     .where((where) => where.or({ refreshHash: givenHash, previousRefreshHash: givenHash }))
-    .returning('userId')
+    .returning(['userId', 'refreshHash'])
     .executeTakeFirstOrThrow(signedOut);
+  const refreshToken = successors[hashes.indexOf(refreshHash)] ?? '';
   const claims = { audience: 'customer', subject: userId, sessionId } as const;
   return { refreshToken, accessToken: await signAccessToken(context, claims, ACCESS_LIFETIME_MS) };
 }

@@ -2,7 +2,7 @@ import { Refusal } from '@naira/contract';
 import { HOUR_MS, MINUTE_MS, later } from '@naira/rules';
 import { sql } from 'kysely';
 import type { Context } from './context.ts';
-import type { Db } from './database/tables.ts';
+import { type Db, anyOf } from './database/tables.ts';
 import type { Job } from './due-work.ts';
 
 declare module './database/tables.ts' {
@@ -22,9 +22,12 @@ export interface AttemptLimit {
 /** Counts one attempt by `subject` (a customer's id, a phone number), and refuses once there are too many. */
 export async function spendAttempt(context: Context, limit: AttemptLimit, subject: string): Promise<void> {
   const now = context.clock.now();
+  const keys = keysOf(context, limit, subject);
+  // A count begun under an earlier key carries on.
+  const key = sql<string>`coalesce((select min(key) from attempts where key = ${anyOf(keys)}), ${keys[0]})`;
   const { count, resetsAt } = await context.db
     .insertInto('attempts')
-    .values({ key: keyOf(context, limit, subject), count: 1, resetsAt: later(now, limit.windowMs) })
+    .values({ key, count: 1, resetsAt: later(now, limit.windowMs) })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         count: sql`case when attempts.resets_at <= ${now} then 1 else attempts.count + 1 end`,
@@ -50,13 +53,13 @@ export async function forgetAttempts(
 ): Promise<void> {
   await db
     .deleteFrom('attempts')
-    .where('key', '=', keyOf(context, limit, subject))
+    .where('key', '=', anyOf(keysOf(context, limit, subject)))
     .execute();
 }
 
 /** Hashed, so that the table holds no phone numbers. */
-function keyOf({ keys }: Context, limit: AttemptLimit, subject: string): string {
-  return keys.digest(`attempt:${limit.what}:${subject}`);
+function keysOf({ keys }: Context, limit: AttemptLimit, subject: string): string[] {
+  return keys.allDigests(`attempt:${limit.what}:${subject}`);
 }
 
 export const sweepAttempts: Job<Context> = {

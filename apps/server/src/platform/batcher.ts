@@ -1,9 +1,10 @@
 import { setImmediate as endOfTurn } from 'node:timers/promises';
+import { CommitUnknown } from './database/commit-unknown.ts';
 
 export interface BatcherOptions<Item, Result> {
   maxSize: number;
 
-  /** Answers one result for each item, in order. It must change nothing if it throws. */
+  /** Answers one result for each item, in order. If it throws anything but CommitUnknown, it must have changed nothing. */
   run(items: Item[]): Promise<Result[]>;
 }
 
@@ -28,7 +29,8 @@ export function createBatcher<Item, Result>(options: BatcherOptions<Item, Result
       const results = await options.run(batch.map((ticket) => ticket.item));
       results.forEach((result, index) => batch[index]?.resolve(result));
     } catch (error) {
-      if (batch.length === 1) return batch[0]?.reject(error);
+      if (batch.length === 1 || error instanceof CommitUnknown)
+        return batch.forEach((ticket) => ticket.reject(error));
       // One bad item must not fail the others.
       for (const ticket of batch) await runBatch([ticket]);
     }

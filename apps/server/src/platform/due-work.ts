@@ -20,6 +20,7 @@ export interface DueWorkRunner {
   wake(name: string): void;
   /** Resolves once nothing is due, work caused by other work included. */
   drain(): Promise<void>;
+  /** Finishes the runs in hand and those already asked for, such as sending a code that was just made. */
   stop(): Promise<void>;
 }
 
@@ -39,7 +40,7 @@ export function createDueWorkRunner<Context>(
   log: Logger,
 ): DueWorkRunner {
   const workers = jobs.map((job): Worker<Context> => ({ job, lastRun: Promise.resolve(), isWoken: false }));
-  let state: 'new' | 'running' | 'stopped' = 'new';
+  let state: 'new' | 'running' | 'stopping' | 'stopped' = 'new';
 
   function runOnce(worker: Worker<Context>): Promise<number> {
     const run = worker.lastRun.then(() => {
@@ -82,6 +83,8 @@ export function createDueWorkRunner<Context>(
       }
     },
     async stop() {
+      state = 'stopping';
+      await Promise.allSettled(workers.filter((worker) => worker.isWoken).map(runOnce));
       state = 'stopped';
       await Promise.all(workers.map((worker) => worker.lastRun));
     },

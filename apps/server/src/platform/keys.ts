@@ -7,12 +7,15 @@ import {
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
+import { HOUR_MS } from '@naira/rules';
 
 /** Everything stored under a key is tagged with its scheme and the key's version, so keys can be rotated. */
 export interface Keys {
   /** The current key's version, then those of the earlier keys. */
   versions: string[];
   signingKey: Uint8Array;
+  /** The key of a signature's version, and the real time until which it is believed. */
+  verifier(version: string | undefined): { key: Uint8Array; untilMs: number };
   /** A keyed hash, for a secret that is only ever compared. Put its purpose and any salt into `text`. */
   digest(text: string): string;
   /** The digest under every known key, for finding a row that an earlier key may have written. */
@@ -36,8 +39,13 @@ const VERSION_LENGTH = 8;
 const LABEL_BYTES = SEAL_SCHEME.length + VERSION_LENGTH;
 const NONCE_BYTES = 12;
 const AUTH_TAG_BYTES = 16;
+/** Long enough to restart every node. After it, a replaced key can no longer sign anyone in. */
+const SIGNING_GRACE_MS = HOUR_MS;
 
-export function deriveKeys([currentSecret, ...earlierSecrets]: [string, ...string[]]): Keys {
+export function deriveKeys(
+  [currentSecret, ...earlierSecrets]: [string, ...string[]],
+  replacedAt = new Map<string, Date | null>(),
+): Keys {
   const current = deriveKeySet(currentSecret);
   const sets = [current, ...earlierSecrets.map(deriveKeySet)];
 
@@ -66,6 +74,13 @@ export function deriveKeys([currentSecret, ...earlierSecrets]: [string, ...strin
   return {
     versions: sets.map((set) => set.version),
     signingKey: current.signing,
+    verifier(version) {
+      const set = setFor(version);
+      return {
+        key: set.signing,
+        untilMs: (replacedAt.get(set.version)?.getTime() ?? Infinity) + SIGNING_GRACE_MS,
+      };
+    },
     digest: (text) => digestUnder(current, text),
     allDigests: (text) => sets.map((set) => digestUnder(set, text)),
     matches: (text, digest) =>

@@ -1,7 +1,15 @@
 import type { Config } from '@naira/rules';
+import { sql } from 'kysely';
+import { latestConfig } from './config-store.ts';
 import { toJson } from './database/tables.ts';
 import { EVERYONE } from './live.ts';
 import type { Work } from './work.ts';
+
+/** The config to build a change on. Other changes wait until `work` ends; readers do not. */
+export async function lockConfig({ db }: Work): Promise<Config> {
+  await sql`lock table config_versions in share row exclusive mode`.execute(db);
+  return (await latestConfig(db)).config;
+}
 
 /** Puts a config in force on every node and in every open app, once `work` commits. */
 export async function saveConfig(

@@ -7,8 +7,14 @@ end $$;
 create table installation (
   is_only_row boolean primary key default true check (is_only_row),
   mode text not null check (mode in ('sandbox', 'live')),
-  key_version text not null,
+  levy_choices jsonb not null default '{}',
   clock_offset_ms bigint not null check (clock_offset_ms = 0 or (clock_offset_ms > 0 and mode = 'sandbox'))
+);
+
+create table key_versions (
+  version text primary key,
+  first_used_at timestamptz not null default now(),
+  replaced_at timestamptz
 );
 
 create table config_versions (

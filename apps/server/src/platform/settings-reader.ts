@@ -9,6 +9,8 @@ export interface SettingsReader {
   /** Records a problem, and answers '', if it is unset. `purpose` completes "Set it to …". */
   required(name: string, purpose: string): string;
   list(name: string): string[];
+  /** Undefined if it is unset. */
+  onOrOff(name: string): boolean | undefined;
   /** A problem never quotes the value, which may be a secret. */
   problem(text: string): void;
   /** Throws one StartupError that lists every problem recorded. */
@@ -26,6 +28,12 @@ export function settingsReader(env: Environment): SettingsReader {
       return value ?? '';
     },
     list: (name) => (optional(name) ?? '').split(',').flatMap((item) => item.trim() || []),
+    onOrOff(name) {
+      const value = optional(name)?.toLowerCase();
+      if (value === 'on' || value === 'off') return value === 'on';
+      if (value) problems.push(`${name} must be on or off.`);
+      return undefined;
+    },
     problem: (text) => void problems.push(text),
     finish() {
       if (problems.length > 0)

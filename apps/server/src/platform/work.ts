@@ -1,5 +1,6 @@
 import type { Context } from './context.ts';
 import { type BulkWrites, createBulkWrites } from './database/bulk-writes.ts';
+import { CommitUnknown } from './database/commit-unknown.ts';
 import type { Db } from './database/tables.ts';
 
 /** One database transaction. Never call the network inside one, nor use `context.db`, which is another connection. */
@@ -20,8 +21,9 @@ export async function transact<Result>(
 ): Promise<Result> {
   const followUps: (() => unknown)[] = [];
   const changes = new Map<string, Set<string>>();
+  let isCommitting = false;
 
-  const result = await context.db.transaction().execute(async (db) => {
+  const committed = context.db.transaction().execute(async (db) => {
     const { writes, flush } = createBulkWrites();
     const outcome = await act({
       context,
@@ -36,7 +38,11 @@ export async function transact<Result>(
       },
     });
     await flush(db);
+    isCommitting = true;
     return outcome;
+  });
+  const result = await committed.catch((error: unknown) => {
+    throw isCommitting ? new CommitUnknown(error) : error;
   });
 
   for (const followUp of followUps) {

@@ -7,6 +7,7 @@ import { auditBooks } from '../ledger/audit.ts';
 import { saveConfig } from '../platform/save-config.ts';
 import { type Environment, readSettings } from '../platform/settings.ts';
 import { transact } from '../platform/work.ts';
+import { LIVE_SETTINGS } from './live-settings.ts';
 import { type SandboxDriver, TEST_SECRETS, driveSandbox } from './sandbox-driver.ts';
 import { type TestDatabase, createTestDatabase, testLog } from './test-database.ts';
 
@@ -31,9 +32,17 @@ export async function startTestServer(
   options: TestServerOptions = {},
 ): Promise<TestServer> {
   const shiftMs = Date.parse(options.startsAt ?? USUAL_START) - performance.timeOrigin;
+  // A test server is handed its database open, so live mode can be tried on PGlite too.
+  const live = options.env?.WALLET_MODE === 'live' && {
+    ...LIVE_SETTINGS,
+    DATABASE_URL: database.url ?? 'open',
+  };
   const app = await createApp({
     ...options,
-    settings: readSettings({ ...TEST_SECRETS, DATABASE_URL: database.url, ...options.env }, tmpdir()),
+    settings: readSettings(
+      { ...TEST_SECRETS, DATABASE_URL: database.url, ...live, ...options.env },
+      tmpdir(),
+    ),
     log: options.log ?? testLog,
     database,
     realNowMs: () => Math.round(Date.now() + shiftMs),

@@ -10,14 +10,13 @@ import {
   showSetting,
   withSetting,
 } from '@naira/rules';
-import { sql } from 'kysely';
 import { type GuardedAction, propose } from '../../operations/approvals.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import { latestConfig } from '../../platform/config-store.ts';
 import type { Context } from '../../platform/context.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
-import { saveConfig } from '../../platform/save-config.ts';
+import { lockConfig, saveConfig } from '../../platform/save-config.ts';
 import { type Work, transact } from '../../platform/work.ts';
 
 /** What its author saw, and what they made of it. */
@@ -59,9 +58,7 @@ export async function changeConfig(
 }
 
 async function saveEdit(work: Work, edit: Edit, changedBy: string, reason: string): Promise<void> {
-  // Two edits must not both build on the same version. Readers are not held up.
-  await sql`lock table config_versions in share row exclusive mode`.execute(work.db);
-  await saveConfig(work, { config: merge((await latestConfig(work.db)).config, edit), changedBy, reason });
+  await saveConfig(work, { config: merge(await lockConfig(work), edit), changedBy, reason });
 }
 
 /** Carries over only the settings that were edited, and refuses if someone else has since changed one of them. */

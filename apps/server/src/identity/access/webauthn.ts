@@ -145,7 +145,10 @@ function relyingPartyId({ publicUrl }: Settings): string {
   return publicUrl ? new URL(publicUrl).hostname : 'localhost';
 }
 
-function allowedOrigins({ publicUrl, webOrigins, androidOrigins }: Settings, claimed: string): string[] {
+function allowedOrigins({ publicUrl, webOrigins, phones }: Settings, claimed: string): string[] {
   const local = /^http:\/\/localhost(:\d+)?$/.test(claimed) ? [claimed] : [];
-  return [...(publicUrl ? [new URL(publicUrl).origin] : local), ...webOrigins, ...androidOrigins];
+  const android = phones.androidCertificates.map(
+    (hash) => `android:apk-key-hash:${hash.toString('base64url')}`,
+  );
+  return [...(publicUrl ? [publicUrl] : local), ...webOrigins, ...android];
 }

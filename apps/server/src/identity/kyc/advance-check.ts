@@ -82,8 +82,8 @@ async function openAccount(context: Context, user: UserRow, check: KycCheckRow):
   const id = idOf(context, check);
   const account = id && (await requestAccount(context, user, id));
   await withBooks(context, [user.id], async (books) => {
-    await moveCheck(books, check, { ...CLOSED, step: 'verified' });
-    await verifyCustomer(books, user, check, account);
+    const closed = await moveCheck(books, check, { ...CLOSED, step: 'verified' });
+    await verifyCustomer(books, user, closed, account);
     notify(books, {
       userId: user.id,
       title: 'You are verified',

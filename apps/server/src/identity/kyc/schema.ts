@@ -41,6 +41,7 @@ create table kyc_checks (
   created_at timestamptz not null,
   constraint closed_check_holds_no_number check (step not in ('verified', 'rejected') or sealed_id_number is null)
 );
+create index on users (identity_hash) where identity_hash is not null;
 create index on kyc_checks (user_id, id);
 create unique index one_open_check on kyc_checks (user_id) where step not in ('verified', 'rejected');
 create index on kyc_checks (id) where step = 'in_review';

@@ -10,6 +10,7 @@ import { presentUser, readCustomer, updateCustomer } from '../customers.ts';
 import { readTyped } from '../read-typed.ts';
 import type { UserRow } from '../schema.ts';
 import { KYC_RETRY_MS, advanceCheck } from './advance-check.ts';
+import { rehashIdentity } from './rehash-identity.ts';
 import type { KycCheckRow } from './schema.ts';
 import { IdentityTaken, identityHashes, identityOf, isIdentityTaken } from './verify-customer.ts';
 
@@ -29,8 +30,9 @@ export async function submitCheck(context: Context, userId: string, submission: 
     const user = await readCustomer(books.db, userId);
     if (user.kycStatus === 'verified') throw new Refusal('conflict', 'You are already verified.');
     const hashes = identityHashes(keys, idNumber);
-    if (await isIdentityTaken(books.db, hashes)) throw new IdentityTaken();
     const { identityHash } = identityOf(keys, idNumber);
+    await rehashIdentity(books.db, identityHash, hashes);
+    if (await isIdentityTaken(books.db, hashes)) throw new IdentityTaken();
     for (const feature of context.features) await feature.onIdentityGiven?.(books, identityHash, hashes);
     const names = correctedNames(user, submission);
     await updateCustomer(books, userId, {

@@ -14,7 +14,9 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
   const connection: pg.ClientConfig = {
     connectionString: url,
     types,
+    // A server that fails over closes nothing, and the usual first probe comes after two hours.
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // The defaults assume spinning disks and long queries, and scan a whole table for a batch of keys.
     options: '-c random_page_cost=1.1 -c jit=off',
     connectionTimeoutMillis: 10_000,

@@ -7,10 +7,14 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import type { Context } from '../context.ts';
 import { BODY_LIMIT_BYTES, sendError } from './errors.ts';
 import type { Gate } from './gate.ts';
+import { closeGracefully } from './graceful-close.ts';
 import { serveLiveSocket } from './live-socket.ts';
 import { answersWithFile, mountRoute } from './mount-route.ts';
 import { serveOpenApi } from './openapi.ts';
+import { servePasskeyAssociations } from './passkey-associations.ts';
 import { limitRates } from './rate-limit.ts';
+import { serveReadiness } from './readiness.ts';
+import { requireTls } from './require-tls.ts';
 import { compileValidator } from './validation.ts';
 import { protectPages, serveWebApps } from './web-apps.ts';
 
@@ -23,6 +27,8 @@ export async function createHttpServer(
 ): Promise<FastifyInstance> {
   const { settings } = context;
   const server = Fastify({
+    https: settings.transport.tls ?? null,
+    trustProxy: settings.transport.isProxy ?? false,
     loggerInstance: context.log as FastifyBaseLogger,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
@@ -36,6 +42,7 @@ export async function createHttpServer(
   server.setErrorHandler(sendError);
   parseJsonKeepingBytes(server);
   stampAndLogReplies(server, context);
+  closeGracefully(server);
 
   if (settings.webOrigins.length > 0) {
     await server.register(cors, {
@@ -48,6 +55,10 @@ export async function createHttpServer(
   await limitRates(server);
   await serveOpenApi(server);
   await serveLiveSocket(server, context.live, gate);
+  // After the socket's own hooks, which close a refused upgrade.
+  if (settings.mode === 'live') requireTls(server, settings.transport);
+  serveReadiness(server, context);
+  servePasskeyAssociations(server, settings.phones);
 
   const routes = context.features
     .flatMap((feature) => feature.routes ?? [])
