@@ -2,6 +2,7 @@ import { checkout } from './checkout/checkout.ts';
 import { alerts } from './features/alerts/alerts.ts';
 import { backOffice } from './features/back-office/back-office.ts';
 import { bills } from './features/bills/bills.ts';
+import { cac } from './features/cac/cac.ts';
 import { cases } from './features/cases/cases.ts';
 import { chat } from './features/chat/chat.ts';
 import { configEditor } from './features/config-editor/config-editor.ts';
@@ -24,6 +25,7 @@ import { rewards } from './features/rewards/rewards.ts';
 import { safeguards } from './features/safeguards/safeguards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
 import { schedules } from './features/schedules/schedules.ts';
+import { statements } from './features/statements/statements.ts';
 import { transactions } from './features/transactions/transactions.ts';
 import { transfers } from './features/transfers/transfers.ts';
 import { uploads } from './features/uploads/uploads.ts';
@@ -50,6 +52,7 @@ export const FEATURES: readonly Feature[] = [
   loans,
   backOffice,
   bills,
+  cac,
   chat,
   cases,
   config,
@@ -71,6 +74,7 @@ export const FEATURES: readonly Feature[] = [
   safeguards,
   sandbox,
   schedules,
+  statements,
   transactions,
   transfers,
   uploads,

@@ -2,6 +2,7 @@ import { accountRoutes } from './routes/account.ts';
 import { authRoutes } from './routes/auth.ts';
 import { backOfficeRoutes } from './routes/back-office.ts';
 import { billRoutes } from './routes/bills.ts';
+import { cacRoutes } from './routes/cac.ts';
 import { caseRoutes } from './routes/cases.ts';
 import { chatRoutes } from './routes/chat.ts';
 import { configEditorRoutes } from './routes/config-editor.ts';
@@ -25,6 +26,7 @@ import { sandboxRoutes } from './routes/sandbox.ts';
 import { scheduleRoutes } from './routes/schedules.ts';
 import { sessionRoutes } from './routes/sessions.ts';
 import { staffRoutes } from './routes/staff.ts';
+import { statementRoutes } from './routes/statements.ts';
 import { transactionRoutes } from './routes/transactions.ts';
 import { transferRoutes } from './routes/transfers.ts';
 import { uploadRoutes } from './routes/uploads.ts';
@@ -36,6 +38,7 @@ export const ROUTES = {
   ...authRoutes,
   ...backOfficeRoutes,
   ...billRoutes,
+  ...cacRoutes,
   ...caseRoutes,
   ...chatRoutes,
   ...configEditorRoutes,
@@ -59,6 +62,7 @@ export const ROUTES = {
   ...scheduleRoutes,
   ...sessionRoutes,
   ...staffRoutes,
+  ...statementRoutes,
   ...transactionRoutes,
   ...transferRoutes,
   ...uploadRoutes,
