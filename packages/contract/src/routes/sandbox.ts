@@ -33,7 +33,7 @@ export const sandboxRoutes = {
   'POST /sandbox/staff': {
     summary: 'Make a member of staff, signed in',
     access: 'sandbox',
-    body: Closed({ role: OneOf(STAFF_ROLES) }),
+    body: Closed({ role: OneOf(STAFF_ROLES), name: Type.Optional(Text(60)) }),
     response: Closed({ id: Id, accessToken: Type.String() }),
   },
   'GET /sandbox/clock': { summary: "The sandbox's time", access: 'sandbox', response: ClockReading },

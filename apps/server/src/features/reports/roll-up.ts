@@ -51,6 +51,13 @@ export const rollUpTotals: Job<Context> = {
     }),
 };
 
+/** Starts again from the ledger, for after history has been written into the past. */
+export async function forgetTotals(db: Db): Promise<void> {
+  await sql`
+    with accounts as (delete from account_days), transactions as (delete from transaction_days)
+    update roll_up set rolled_to = null, next_to = null`.execute(db);
+}
+
 async function addStretch(db: Db, stretch: Stretch): Promise<void> {
   await WITHOUT_JIT.execute(db);
   if (!stretch.from) {

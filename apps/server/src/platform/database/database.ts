@@ -7,6 +7,9 @@ export interface Broadcast {
   listen(listener: { onPayload(payload: string): void; onResumed(): void }): Promise<void>;
 }
 
+/** For when there is no other node to tell. */
+export const NO_BROADCAST: Broadcast = { send: () => Promise.resolve(), listen: () => Promise.resolve() };
+
 export interface Database {
   db: Db;
   broadcast: Broadcast;
