@@ -10,8 +10,12 @@ import { loans } from './features/loans';
 import { lock } from './features/lock';
 import { me } from './features/me';
 import { notifications } from './features/notifications';
+import { pasteToPay } from './features/paste-to-pay';
+import { payees } from './features/payees';
+import { paymentWarnings } from './features/payment-warnings';
 import { pos } from './features/pos';
 import { rewards } from './features/rewards';
+import { schedules } from './features/schedules';
 import { send } from './features/send';
 import { vault } from './features/vault';
 import { transactions } from './features/transactions';
@@ -26,6 +30,10 @@ export const FEATURES: readonly Feature[] = [
   me,
   send,
   bills,
+  pasteToPay,
+  payees,
+  paymentWarnings,
+  schedules,
   transactions,
   rewards,
   vault,

@@ -11,7 +11,10 @@ export type Outcome =
 const send = api as (name: RouteName, request: AnyRequest) => Promise<PaymentResponse>;
 
 /** Where to find the result of a request that has a reference but makes no transaction. */
-const LISTS_BY_ROUTE: Partial<Record<RouteName, 'GET /v1/loans'>> = { 'POST /v1/loans': 'GET /v1/loans' };
+const LISTS_BY_ROUTE: Partial<Record<RouteName, 'GET /v1/loans' | 'GET /v1/schedules'>> = {
+  'POST /v1/loans': 'GET /v1/loans',
+  'POST /v1/schedules': 'GET /v1/schedules',
+};
 
 /** Stores the payment, sends it, and forgets it only once the result is certain. */
 export async function submitPayment(payment: Payment, pin: string): Promise<Outcome> {

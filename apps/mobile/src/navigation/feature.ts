@@ -79,6 +79,8 @@ export interface Slots {
   transferWarnings: { transfer: TransferDraft; accountName: string };
   billFormTop: FormSlot<BillDraft> & { category: string };
   billFormBottom: FormSlot<BillDraft> & { category: string };
+  /** On a bill's confirmation sheet. */
+  billWarnings: { bill: Pick<BillDraft, 'billerCode' | 'amountKobo'> & Partial<BillDraft> };
   /** Under a running savings plan's balance. */
   planSections: { plan: VaultPlan };
   /** At the right of the Receipt's header. */

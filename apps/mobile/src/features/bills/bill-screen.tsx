@@ -72,8 +72,14 @@ export function BillScreen({ route }: ScreenProps<'PayBill'>): ReactNode {
       const objection = objectToBillAmount(amountKobo, range);
       if (objection) return form.setError('amount', objection.message);
     }
-    pay('POST /v1/bills', () =>
-      billQuote({ biller, product, customerId, customerName, quantity, amountKobo }),
+    pay(
+      'POST /v1/bills',
+      () => billQuote({ biller, product, customerId, customerName, quantity, amountKobo }),
+      {
+        warnings: (
+          <Slot name="billWarnings" props={{ bill: { billerCode: biller.code, customerId, amountKobo } }} />
+        ),
+      },
     );
   });
 

@@ -1,7 +1,7 @@
 import type { VaultPlan } from '@naira/contract';
 import { formatNairaShort, percentSaved } from '@naira/rules';
 import type { ReactNode } from 'react';
-import { primeApi } from '../../api';
+import { primeApi, useApi } from '../../api';
 import { useNavigator } from '../../navigation';
 import { useIsBalanceHidden, useToday } from '../../state';
 import { Card, IconTile, ListRow, Money, ProgressBar, Row, Stack, Text } from '../../ui';
@@ -16,7 +16,7 @@ export function PlanCard({ plan }: { plan: VaultPlan }): ReactNode {
         <IconTile icon={PURPOSE_LOOKS[plan.purpose].icon} />
         <Stack gap="none" grow>
           <Text variant="strong">{plan.name}</Text>
-          <Text variant="caption">{standingOf(plan, useToday())}</Text>
+          <Text variant="caption">{useCaption(plan)}</Text>
         </Stack>
         <Text variant="strong">{percent}%</Text>
       </Row>
@@ -48,6 +48,16 @@ export function EndedPlanRow({ plan }: { plan: VaultPlan }): ReactNode {
       onPress={useOpenPlan(plan)}
     />
   );
+}
+
+function useCaption(plan: VaultPlan): string {
+  const standing = standingOf(plan, useToday());
+  const saving = useApi('GET /v1/schedules').data?.items.find(
+    ({ order, status, frequency }) =>
+      order.saving?.id === plan.id && status === 'active' && frequency !== 'once',
+  );
+  if (!saving) return standing;
+  return `${plan.kind === 'locked' ? standing : 'Target'} · saves ${formatNairaShort(saving.amountKobo)} ${saving.frequency}`;
 }
 
 function useOpenPlan(plan: VaultPlan): () => void {

@@ -1,0 +1,4 @@
+import type { Feature } from '../../navigation';
+import { PasteCard } from './paste-card';
+
+export const pasteToPay: Feature = { slots: { sendFormTop: [PasteCard] } };
