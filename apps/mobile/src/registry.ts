@@ -2,10 +2,12 @@ import { checkout } from './checkout';
 import { bills } from './features/bills';
 import { business } from './features/business';
 import { chat } from './features/chat';
+import { counter } from './features/counter';
 import { dataCopy } from './features/data-copy';
 import { deletion } from './features/deletion';
 import { home } from './features/home';
 import { identity } from './features/identity';
+import { insights } from './features/insights';
 import { loans } from './features/loans';
 import { lock } from './features/lock';
 import { me } from './features/me';
@@ -35,10 +37,12 @@ export const FEATURES: readonly Feature[] = [
   paymentWarnings,
   schedules,
   transactions,
+  insights,
   rewards,
   vault,
   loans,
   business,
+  counter,
   pos,
   chat,
   notifications,

@@ -11,6 +11,7 @@ import { customerDesk } from './features/customer-desk/customer-desk.ts';
 import { dataCopy } from './features/data-copy/data-copy.ts';
 import { deletion } from './features/deletion/deletion.ts';
 import { home } from './features/home/home.ts';
+import { insights } from './features/insights/insights.ts';
 import { loans } from './features/loans/loans.ts';
 import { notifications } from './features/notifications/notifications.ts';
 import { outages } from './features/outages/outages.ts';
@@ -20,6 +21,7 @@ import { pos } from './features/pos/pos.ts';
 import { providerEvents } from './features/provider-events/provider-events.ts';
 import { push } from './features/push/push.ts';
 import { reconciliation } from './features/reconciliation/reconciliation.ts';
+import { receipts } from './features/receipts/receipts.ts';
 import { reports } from './features/reports/reports.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { safeguards } from './features/safeguards/safeguards.ts';
@@ -61,6 +63,7 @@ export const FEATURES: readonly Feature[] = [
   customerDesk,
   configEditor,
   home,
+  insights,
   notifications,
   outages,
   payees,
@@ -69,6 +72,7 @@ export const FEATURES: readonly Feature[] = [
   providerEvents,
   push,
   reconciliation,
+  receipts,
   reports,
   rewards,
   safeguards,

@@ -13,6 +13,8 @@ export type Access = 'public' | 'customer' | StaffRole | 'sandbox' | 'webhook';
 export interface RouteSpec {
   summary: string;
   access: Access;
+  /** Asks search engines to keep a public route's answers out of their index. */
+  isUnlisted?: boolean;
   query?: TObject;
   body?: TSchema;
   /** Takes one file, in the multipart field `file`. */

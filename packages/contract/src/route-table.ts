@@ -11,6 +11,7 @@ import { customerDeskRoutes } from './routes/customer-desk.ts';
 import { dataCopyRoutes } from './routes/data-copy.ts';
 import { deletionRoutes } from './routes/deletion.ts';
 import { homeRoutes } from './routes/home.ts';
+import { insightRoutes } from './routes/insights.ts';
 import { kycRoutes } from './routes/kyc.ts';
 import { ledgerRoutes } from './routes/ledger.ts';
 import { loanReviewRoutes } from './routes/loan-reviews.ts';
@@ -18,6 +19,7 @@ import { loanRoutes } from './routes/loans.ts';
 import { notificationRoutes } from './routes/notifications.ts';
 import { reconciliationRoutes } from './routes/reconciliation.ts';
 import { payeeRoutes } from './routes/payees.ts';
+import { receiptRoutes } from './routes/receipts.ts';
 import { reportRoutes } from './routes/reports.ts';
 import { rewardRoutes } from './routes/rewards.ts';
 import { posRoutes } from './routes/pos.ts';
@@ -47,6 +49,7 @@ export const ROUTES = {
   ...dataCopyRoutes,
   ...deletionRoutes,
   ...homeRoutes,
+  ...insightRoutes,
   ...kycRoutes,
   ...ledgerRoutes,
   ...loanReviewRoutes,
@@ -54,6 +57,7 @@ export const ROUTES = {
   ...notificationRoutes,
   ...reconciliationRoutes,
   ...payeeRoutes,
+  ...receiptRoutes,
   ...reportRoutes,
   ...rewardRoutes,
   ...posRoutes,

@@ -15,6 +15,7 @@ export * from './config-settings.ts';
 export * from './config.ts';
 export * from './format-money.ts';
 export * from './identity.ts';
+export * from './insights.ts';
 export * from './lagos-time.ts';
 export * from './loan-arrears.ts';
 export * from './loan-eligibility.ts';

@@ -4,3 +4,8 @@ import { plainText } from './typed-text.ts';
 export function parseTypedCode(text: string): string {
   return plainText(text).toUpperCase().replace(/[\s-]/g, '').replace(/O/g, '0').replace(/[IL]/g, '1');
 }
+
+/** `K7QM-2XHD-9P4T` */
+export function formatCode(code: string): string {
+  return code.replace(/(.{4})(?=.)/g, '$1-');
+}

@@ -3,3 +3,4 @@ export { type AppConfig, useConfig, useIsSandbox } from './config';
 export { type Pages, primeApi, useApi, useApiMutation, useApiPages } from './hooks';
 export { refreshEverything, refreshTopics } from './query-client';
 export { forgetSignIn, signIn } from './sign-in';
+export { unlockWithPin } from './unlock-with-pin';

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 import type { IconType } from '../ui';
 import type { Destination, ScreenName, ScreenProps } from './screens';
 
-export type Stage = 'signedOut' | 'onboarding' | 'locked' | 'main';
+export type Stage = 'signedOut' | 'onboarding' | 'locked' | 'counter' | 'main';
 
 export interface ScreenSpec<Name extends ScreenName> {
   component: ComponentType<ScreenProps<Name>>;

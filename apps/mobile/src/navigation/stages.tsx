@@ -2,7 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useSnapshot } from 'valtio';
 import { useApi } from '../api';
-import { useIsLocked, useUser } from '../state';
+import { useIsCounterMode, useIsLocked, useUser } from '../state';
 import { session } from '../state/session';
 import { QueryView, Stack } from '../ui';
 import { Coverable } from '../ui/sheet-host';
@@ -13,9 +13,12 @@ export function Stages(): ReactNode {
   const { tokens, isOnboarding } = useSnapshot(session);
   const user = useUser();
   const isLocked = useIsLocked();
+  const isCounterMode = useIsCounterMode();
   if (!tokens) return <StageNavigator key="signedOut" stage="signedOut" />;
   if (!user) return <AwaitingProfile />;
   if (isOnboarding) return <StageNavigator key="onboarding" stage="onboarding" />;
+  // In place of the main stage and the lock, so that Back, links, notifications and biometrics have nowhere to lead.
+  if (isCounterMode) return <StageNavigator key="counter" stage="counter" />;
   return (
     <>
       <View collapsable={false} style={[styles.fill, isLocked && styles.hidden]}>

@@ -1,5 +1,6 @@
 export { serverNow, useCountdown, useNow, useToday } from './clock';
 export { useIsOnline } from './connection';
+export { counterMode, useIsCounterMode } from './counter-mode';
 export { unlock, useIsLocked } from './lock';
 export { rememberPin } from './offline-pin';
 export { finishOnboarding, keepUser, useUser } from './session';

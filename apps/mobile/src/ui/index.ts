@@ -26,7 +26,7 @@ export { Sheet, SheetFrame } from './sheet';
 export { EmptyState, QueryView, type Read, Skeleton, SkeletonRows } from './states';
 export { Notice, ProgressBar, StatusBadge, Timeline, type TimelineEntry } from './status';
 export { Text } from './text';
-export { RADIUS, SPACE, type Tone, useColors } from './theme';
+export { COLUMN_WIDTH, RADIUS, SPACE, type Tone, useColors } from './theme';
 export { copyText, shareText, toast, toastError } from './toast';
 export { Touchable } from './touchable';
 export { BILL_LOOKS, STATUS_LOOKS, TYPE_LOOKS, dayHeading, formatWhen, lookOf } from './transaction-look';

@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import { Refusal } from '@naira/contract';
 import { HOUR_MS, MINUTE_MS, later } from '@naira/rules';
 import { sql } from 'kysely';
@@ -43,6 +44,19 @@ export async function spendAttempt(context: Context, limit: AttemptLimit, subjec
   throw new Refusal('rate_limited', `Too many ${limit.what}. Try again in ${wait}.`, {
     retryAt: resetsAt.toISOString(),
   });
+}
+
+/** Counts by the caller's network address. An IPv6 subscriber has a whole /64, so that counts as one. */
+export async function spendAddressAttempt(
+  context: Context,
+  limit: AttemptLimit,
+  address: string,
+): Promise<void> {
+  if (!isLoopbackAddress(address)) await spendAttempt(context, limit, normalizeIP(address));
+}
+
+export function isLoopbackAddress(address: string): boolean {
+  return /^(127\.|::1$|::ffff:127\.)/.test(address);
 }
 
 export async function forgetAttempts(

@@ -1,5 +1,12 @@
 import type { Transaction } from '@naira/contract';
-import { type Charge, ZERO_KOBO, formatAccountNumber, formatMoment, formatPhone } from '@naira/rules';
+import {
+  type Charge,
+  ZERO_KOBO,
+  formatAccountNumber,
+  formatCode,
+  formatMoment,
+  formatPhone,
+} from '@naira/rules';
 import type { ReactNode } from 'react';
 import { SERVER_URL } from '../../device/server-address';
 import {
@@ -85,7 +92,7 @@ export function ReceiptDetails({ transaction, canCopy, ownerName }: ReceiptDetai
         />
         <Stack gap="xs" grow>
           <Text variant="strong" selectable>
-            {verificationCode.replace(/(.{4})(?=.)/g, '$1-')}
+            {formatCode(verificationCode)}
           </Text>
           <Text variant="caption">Anyone can scan this to check that the payment is real.</Text>
         </Stack>

@@ -1,13 +1,12 @@
 import { fullName } from '@naira/rules';
 import FingerprintPattern from 'lucide-react-native/icons/fingerprint-pattern';
 import { type ReactNode, useEffect, useState } from 'react';
-import { logOut } from '../../api';
+import { logOut, unlockWithPin } from '../../api';
 import { PinEntry } from '../../checkout';
 import { hasBiometrics, passBiometrics } from '../../device/biometrics';
 import { Slot } from '../../navigation';
 import { unlock, useIsOnline, useUser } from '../../state';
 import { Avatar, Button, IconButton, Row, Screen, Stack, Text, useConfirm } from '../../ui';
-import { unlockWithPin } from './unlock-with-pin';
 
 async function unlockWithBiometrics(): Promise<void> {
   if (await passBiometrics('Unlock Naira Wallet')) unlock();

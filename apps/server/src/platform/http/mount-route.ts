@@ -27,7 +27,8 @@ export function mountRoute(server: FastifyInstance, context: Context, gate: Gate
     schema: schemaFor(route, spec, url),
     // A provider's burst of credits must never be turned away.
     config: spec.access === 'webhook' ? { rateLimit: false } : {},
-    async onRequest(request) {
+    async onRequest(request, reply) {
+      if (spec.isUnlisted) reply.header('x-robots-tag', 'noindex, nofollow');
       request.caller = await gate.admit(spec.access, request.headers, options);
     },
     async handler(request, reply) {

@@ -2,11 +2,11 @@ import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '@naira/contract';
 import { MINUTE_MS } from '@naira/rules';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { isLoopbackAddress } from '../attempts.ts';
 
 const PER_PERSON = 1200;
 /** Generous, because a Nigerian carrier puts many customers behind one address. */
 const PER_ADDRESS = 12_000;
-const LOOPBACK = /^(127\.|::1$|::ffff:127\.)/;
 const NO_COUNT_HEADERS = {
   'x-ratelimit-limit': false,
   'x-ratelimit-remaining': false,
@@ -22,7 +22,7 @@ export async function limitRates(server: FastifyInstance): Promise<void> {
     cache: 50_000,
     keyGenerator: (request) => personOf(request) ?? request.ip,
     max: (request) => (personOf(request) ? PER_PERSON : PER_ADDRESS),
-    allowList: (request) => !personOf(request) && LOOPBACK.test(request.ip),
+    allowList: (request) => !personOf(request) && isLoopbackAddress(request.ip),
     addHeadersOnExceeding: NO_COUNT_HEADERS,
     errorResponseBuilder: () =>
       new Refusal('rate_limited', 'Too many requests. Wait a minute and try again.'),

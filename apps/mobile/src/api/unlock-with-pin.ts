@@ -1,8 +1,8 @@
 import { Refusal, Unreachable } from '@naira/contract/client';
 import { SECOND_MS } from '@naira/rules';
-import { api } from '../../api';
-import { rememberPin, unlock } from '../../state';
-import { checkPinOffline } from '../../state/offline-pin';
+import { rememberPin, unlock } from '../state';
+import { checkPinOffline } from '../state/offline-pin';
+import { api } from './client';
 
 /** On a bad connection, the phone's own check takes over after this long. */
 const WAIT_FOR_SERVER_MS = 6 * SECOND_MS;
