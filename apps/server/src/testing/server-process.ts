@@ -21,6 +21,7 @@ export interface ServerProcessOptions {
   env?: Environment;
   port?: number;
   cli?: string;
+  flags?: string[];
 }
 
 /** Starts the built server as an operator would. Without DATABASE_URL it gets an embedded database of its own. */
@@ -28,13 +29,14 @@ export async function startServerProcess({
   env,
   port = 0,
   cli = BUILT_CLI,
+  flags = [],
 }: ServerProcessOptions = {}): Promise<ServerProcess> {
   const folder = mkdtempSync(join(tmpdir(), 'naira-wallet-'));
   const logPath = join(folder, 'server.log');
   const logFile = openSync(logPath, 'a');
   const child = spawn(
     process.execPath,
-    [cli, 'serve', '--port', String(port), '--data-dir', join(folder, 'data')],
+    [cli, 'serve', '--port', String(port), '--data-dir', join(folder, 'data'), ...flags],
     {
       env: { ...process.env, DATABASE_URL: '', ...TEST_SECRETS, ...env },
       stdio: ['ignore', logFile, logFile],
