@@ -21,6 +21,8 @@ export interface TestServerOptions
   env?: Environment;
   /** Where the clock starts, so that no test depends on the real date. */
   startsAt?: string;
+  /** Time that has passed besides. It stands in for the sandbox clock, which a live database refuses. */
+  skippedMs?: () => number;
 }
 
 /** Nine in the morning in Lagos. */
@@ -45,7 +47,7 @@ export async function startTestServer(
     ),
     log: options.log ?? testLog,
     database,
-    realNowMs: () => Math.round(Date.now() + shiftMs),
+    realNowMs: () => Math.round(Date.now() + shiftMs + (options.skippedMs?.() ?? 0)),
   });
   const url = await app.server.listen({ port: 0, host: '127.0.0.1' });
   return {

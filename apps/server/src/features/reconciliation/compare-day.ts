@@ -9,21 +9,20 @@ import type { Movement, ProviderAccount, ProviderRecord } from '../../providers/
 import { type OurMovement, ourMovements } from './our-movements.ts';
 import type { Tally } from './schema.ts';
 
+const CALLS_AT_ONCE = 6;
+const MOST_FAILURES = 20;
+
 /** Compares both ways, and opens a case for each difference. Comparing again opens none twice. */
 export async function compareDay(context: Context, account: ProviderAccount, day: Day): Promise<Tally> {
   const tally = { matched: 0, pending: 0, differences: 0, feesMicroNaira: 0, commissionsMicroNaira: 0 };
   const listed = new Map<string, ProviderRecord>();
   for await (const record of account.listRecords?.(day) ?? []) listed.set(record.providerReference, record);
 
-  for await (const ours of ourMovements(context.db, day)) {
+  async function compare(ours: OurMovement): Promise<void> {
     const { movement, transaction } = ours;
-    if (!account.carries(movement)) continue;
     let record = listed.get(movement.providerReference);
     listed.delete(movement.providerReference);
-    if (transaction?.status === 'pending') {
-      tally.pending++;
-      continue;
-    }
+    if (transaction?.status === 'pending') return void tally.pending++;
 
     // The list may be older than our row, or hold it under the next day.
     if (!record || differenceBetween(ours, record)) record = await account.findRecord(movement);
@@ -32,6 +31,17 @@ export async function compareDay(context: Context, account: ProviderAccount, day
     else if (record?.status === 'successful') addMargin(tally, movement, record);
     tally[difference ? 'differences' : 'matched']++;
   }
+
+  // One record that cannot be read fails the run, but hides no difference in the others.
+  const failures: unknown[] = [];
+  const movements = ourMovements(context.db, day);
+  async function work(): Promise<void> {
+    for await (const ours of movements) {
+      if (account.carries(ours.movement)) await compare(ours).catch((error: unknown) => failures.push(error));
+      if (failures.length >= MOST_FAILURES) throw failures[0];
+    }
+  }
+  await Promise.all(Array.from({ length: CALLS_AT_ONCE }, work));
 
   const booked = await bookedAmong(context.db, [...listed.keys()]);
   for (const { providerReference: subject, status, amountKobo } of listed.values()) {
@@ -43,6 +53,7 @@ export async function compareDay(context: Context, account: ProviderAccount, day
     });
     tally.differences++;
   }
+  if (failures.length > 0) throw failures[0];
   return tally;
 }
 

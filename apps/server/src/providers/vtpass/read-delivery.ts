@@ -3,7 +3,7 @@ import { parsed } from '../provider-http.ts';
 import { at, firstText, listAt, textAt } from '../read-json.ts';
 
 /** Twenty digits, bare or in groups, that are not part of a longer number. */
-const TOKEN = /(?<!\d[ -]?)(?:\d{20}|\d{4}(?:[ -]\d{4}){4}|\d{5}(?:[ -]\d{5}){3})(?!-?\d)/;
+const TOKEN = /(?<!\d[ -]?)(?:\d{20}(?!-?\d)|(?:\d{4}(?:[ -]\d{4}){4}|\d{5}(?:[ -]\d{5}){3})(?![ -]?\d))/;
 const EXTRA_LABEL = /bonus|kct|key ?change/i;
 const EXTRA_FIELDS = { kct1: 'Key change token 1', kct2: 'Key change token 2', bonusToken: 'Bonus token' };
 
