@@ -26,6 +26,7 @@ program
   .option('--host <address>', 'the address to listen on', '127.0.0.1')
   .option('--metrics-port <number>', 'serve Prometheus metrics on this port', parsePort)
   .option('--metrics-host <address>', 'the address for metrics; keep it private', '127.0.0.1')
+  .option('--demo', 'fill an empty sandbox with a shop owner, her history and work for staff')
   .addOption(dataDir)
   .action((options: ServeOptions) => serve(options, PUBLIC_DIR));
 

@@ -2,6 +2,7 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import type { FastifyInstance, FastifyListenOptions } from 'fastify';
 import { createApp } from '../app.ts';
+import { DEMO_TEXT, makeDemo } from '../demo/demo.ts';
 import { openDatabase } from '../platform/database/open-database.ts';
 import { createLog } from '../platform/log.ts';
 import { readSettings } from '../platform/settings.ts';
@@ -16,13 +17,15 @@ export interface ServeOptions {
   metricsPort?: number;
   metricsHost: string;
   dataDir: string;
+  demo?: boolean;
 }
 
 export async function serve(options: ServeOptions, publicDir: string): Promise<void> {
-  const { port, host, metricsPort, metricsHost, dataDir } = options;
+  const { port, host, metricsPort, metricsHost, dataDir, demo } = options;
   const settings = readSettings(process.env, dataDir);
   const log = createLog(settings.logLevel);
   const database = await openDatabase(settings, log);
+  if (demo) await makeDemo({ settings, log, database }, () => console.log('Making the demo…'));
   const app = await createApp({
     settings,
     log,
@@ -41,9 +44,8 @@ export async function serve(options: ServeOptions, publicDir: string): Promise<v
   const shownHost = ['127.0.0.1', '0.0.0.0'].includes(host) ? 'localhost' : host;
   const scheme = settings.transport.tls ? 'https' : 'http';
   const toldToStop = new Promise((resolve) => process.once('SIGINT', resolve).once('SIGTERM', resolve));
-  console.log(
-    welcomeText(settings, settings.publicUrl ?? `${scheme}://${shownHost}:${listening.port}`) + consoleText,
-  );
+  const url = settings.publicUrl ?? `${scheme}://${shownHost}:${listening.port}`;
+  console.log(welcomeText(settings, url, demo ? DEMO_TEXT : undefined) + consoleText);
 
   await toldToStop;
   log.info('Stopping once the work in hand is done');
