@@ -33,13 +33,13 @@ export type StandingOrder = Static<typeof StandingOrder>;
 
 const timingFields = { frequency: OneOf(FREQUENCIES), startOn: LagosDay, endOn: Nullable(LagosDay) };
 
-/** The expected fee and name are those that the customer was shown. */
+/** The expected fee and holder's name are those that the customer was shown. */
 export const ScheduleRequest = Closed({
   amountKobo: Amount,
   ...timingFields,
   endOn: Type.Optional(timingFields.endOn),
   expectedFeeKobo: Type.Optional(AmountOrZero),
-  expectedName: Type.Optional(Text(200)),
+  expectedName: Type.Optional(Nullable(Text(200))),
 });
 export type ScheduleRequest = Static<typeof ScheduleRequest>;
 
@@ -47,6 +47,8 @@ const termFields = { name: Type.String(), detail: Type.String(), amountKobo: Mon
 
 export const ScheduleTerms = Closed({
   ...termFields,
+  /** The name on the account, meter or smartcard. Null for a phone or a plan. */
+  holderName: Nullable(Type.String()),
   charges: Type.Array(Closed({ kind: OneOf(CHARGE_KINDS), amountKobo: Money })),
 });
 export type ScheduleTerms = Static<typeof ScheduleTerms>;

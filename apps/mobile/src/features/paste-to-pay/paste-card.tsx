@@ -1,4 +1,4 @@
-import { type PaymentText, parsePaymentText } from '@naira/rules';
+import { parsePaymentText } from '@naira/rules';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { type ReactNode, useState } from 'react';
 import { readClipboard } from '../../device/clipboard';
@@ -10,19 +10,19 @@ const UNREADABLE =
 
 /** The clipboard is read only on a tap, and the message never leaves the phone. */
 export function PasteCard({ draft, fill }: Slots['sendFormTop']): ReactNode {
-  const [filled, setFilled] = useState<PaymentText>();
+  const [pastedNumber, setPastedNumber] = useState<string>();
   const [message, setMessage] = useState<{ text: string; error?: string }>();
 
   function read(text: string): void {
     const found = parsePaymentText(text);
     setMessage(found ? undefined : { text, error: text.trim() ? UNREADABLE : undefined });
     if (!found) return;
-    setFilled(found);
+    setPastedNumber(found.accountNumber);
     // A bank chosen for another account must not stay beside this one.
     fill({ bankCode: found.accountNumber === draft.accountNumber ? draft.bankCode : '', ...found });
   }
 
-  const isFilled = filled !== undefined && filled.accountNumber === draft.accountNumber;
+  const isFilled = pastedNumber !== undefined && pastedNumber === draft.accountNumber;
   return (
     <>
       <Card isList onPress={async () => read(await readClipboard())}>
@@ -33,7 +33,7 @@ export function PasteCard({ draft, fill }: Slots['sendFormTop']): ReactNode {
               Paste account details
             </Text>
             <Text variant="caption" aria-live="polite">
-              {isFilled ? whatWasFilled(filled) : 'From WhatsApp, SMS or anywhere'}
+              {isFilled ? whatToCheck(draft) : 'From WhatsApp, SMS or anywhere'}
             </Text>
           </Stack>
         </Row>
@@ -64,7 +64,7 @@ export function PasteCard({ draft, fill }: Slots['sendFormTop']): ReactNode {
   );
 }
 
-function whatWasFilled({ bankCode, amountKobo }: PaymentText): string {
+function whatToCheck({ bankCode, amountKobo }: Slots['sendFormTop']['draft']): string {
   if (!bankCode) return 'Filled in. Choose the bank, then check the name.';
   return amountKobo
     ? 'Filled in. Check the name and amount.'

@@ -15,9 +15,12 @@ export function NewScheduleScreen({ route: { params: subject } }: ScreenProps<'N
   const { order, lastOn = null } = subject;
 
   async function review(typedKobo: Kobo, timing: Timing): Promise<void> {
-    const { name, detail, amountKobo, feeKobo, charges } = await api('POST /v1/schedules/preview', {
-      body: { order, amountKobo: typedKobo, dueOn: timing.startOn },
-    });
+    const { name, holderName, detail, amountKobo, feeKobo, charges } = await api(
+      'POST /v1/schedules/preview',
+      {
+        body: { order, amountKobo: typedKobo, dueOn: timing.startOn },
+      },
+    );
     const rows = [
       { label: 'When', value: describeTiming(timing) },
       { label: 'First payment', value: describeDueDay(timing.startOn, today) },
@@ -26,7 +29,7 @@ export function NewScheduleScreen({ route: { params: subject } }: ScreenProps<'N
     pay(
       'POST /v1/schedules',
       () => ({
-        body: { order, amountKobo, ...timing, expectedFeeKobo: feeKobo, expectedName: name },
+        body: { order, amountKobo, ...timing, expectedFeeKobo: feeKobo, expectedName: holderName },
         lead: 'You are scheduling',
         amountKobo,
         name,

@@ -14,7 +14,7 @@ export function useRenew(schedule: Schedule): Renew {
   return async (title, typedKobo, { frequency, startOn, endOn }) => {
     const timing = { frequency, startOn, endOn };
     const dueOn = resumeDay(timing, schedule, today) ?? today;
-    const { name, detail, amountKobo, feeKobo } = await api('POST /v1/schedules/preview', {
+    const { name, holderName, detail, amountKobo, feeKobo } = await api('POST /v1/schedules/preview', {
       body: { order: schedule.order, amountKobo: typedKobo, dueOn },
     });
     const fee = feeKobo > 0 ? `, plus a fee of ${formatNaira(feeKobo)},` : '';
@@ -25,7 +25,7 @@ export function useRenew(schedule: Schedule): Renew {
       submit: (pin) =>
         change('PUT /v1/schedules/:id', {
           params: { id: schedule.id },
-          body: { pin, amountKobo, ...timing, expectedFeeKobo: feeKobo, expectedName: name },
+          body: { pin, amountKobo, ...timing, expectedFeeKobo: feeKobo, expectedName: holderName },
         }),
     });
   };

@@ -117,19 +117,27 @@ async function agree(
   requireMayPay(books.context, payer);
   const timing = timingOf(request);
   const nextOn = firstPaymentDay(timing, books.today, before);
-  const { name, detail, amountKobo, feeKobo, payeeId } = await rehearse(books, payer, plan, nextOn);
+  const { name, holderName, detail, amountKobo, feeKobo, payeeId } = await rehearse(
+    books,
+    payer,
+    plan,
+    nextOn,
+  );
 
-  const { expectedFeeKobo = feeKobo, expectedName = name } = request;
+  const { expectedFeeKobo = feeKobo, expectedName = holderName } = request;
   if (amountKobo !== request.amountKobo)
     throw new Refusal('price_changed', priceChangedMessage(amountKobo), { field: 'amountKobo' });
   if (feeKobo !== expectedFeeKobo)
     throw new Refusal('fee_changed', `The fee is now ${formatNaira(feeKobo)}. Confirm again.`, { feeKobo });
-  if (!isSameName(name, expectedName))
-    throw new Refusal('conflict', `The name on the account is now ${name}. Check it and confirm again.`);
+  if (holderName && !isSameName(holderName, expectedName ?? ''))
+    throw new Refusal(
+      'conflict',
+      `The name on the account is now ${holderName}. Check it and confirm again.`,
+    );
 
   const what = `${describeTiming(timing)}: ${formatNaira(amountKobo)} to ${name}, next on ${formatDay(nextOn)}.`;
   securityAlert(books, payer.id, 'Payment scheduled', `You authorised a schedule. ${what}`, payeeId);
-  return { name, detail, amountKobo, feeKobo, payeeId, ...timing, ...waitingFor(nextOn) };
+  return { name, holderName, detail, amountKobo, feeKobo, payeeId, ...timing, ...waitingFor(nextOn) };
 }
 
 function timingOf({ frequency, startOn, endOn = null }: ScheduleRequest): Timing {

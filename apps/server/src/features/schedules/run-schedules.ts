@@ -78,9 +78,9 @@ const scheduledPayment: PaymentKind<{ schedule: ScheduleRow; dueOn: Day }> = {
   },
 };
 
-/** A lower price or fee goes ahead, and so does a plan that its owner has renamed. */
-function requireAuthorised(agreed: ScheduleRow, { name, payeeId, amountKobo, feeKobo }: Terms): void {
-  if (payeeId !== agreed.payeeId || !(agreed.order.saving ?? isSameName(name, agreed.name)))
+/** A lower price or fee goes ahead. */
+function requireAuthorised(agreed: ScheduleRow, { holderName, payeeId, amountKobo, feeKobo }: Terms): void {
+  if (payeeId !== agreed.payeeId || !isSameName(holderName ?? '', agreed.holderName ?? ''))
     throw new Refusal('not_found', 'The name on the account has changed.');
   if (amountKobo > agreed.amountKobo)
     throw new Refusal('price_changed', `The price has risen to ${formatNaira(amountKobo)}.`);

@@ -12,6 +12,7 @@ declare module '../../platform/database/tables.ts' {
 export interface ScheduleRow extends Schedule {
   userId: string;
   fingerprint: string;
+  holderName: string | null;
   /** Set when the payee is a customer too. */
   payeeId: string | null;
   /** Rises with every change, so that a run can tell that what it read is out of date. */
@@ -36,6 +37,7 @@ create table schedules (
   "order" jsonb not null,
   payee_id uuid,
   name text not null,
+  holder_name text,
   detail text not null,
   amount_kobo bigint not null check (amount_kobo > 0),
   fee_kobo bigint not null check (fee_kobo >= 0),

@@ -48,7 +48,8 @@ export async function rehearse(books: Books, payer: Payer, plan: PaymentPlan, du
 export function termsOf({ transaction }: PaymentDraft): Terms {
   const { amountKobo, charges = [], counterparty, counterpartyId = null } = transaction;
   return {
-    name: counterparty.customerName ?? counterparty.name,
+    name: counterparty.name,
+    holderName: transaction.type === 'transfer' ? counterparty.name : (counterparty.customerName ?? null),
     detail: detailOf(transaction),
     amountKobo,
     charges,
@@ -58,8 +59,8 @@ export function termsOf({ transaction }: PaymentDraft): Terms {
 }
 
 function detailOf({ type, counterparty, narration }: PaymentDraft['transaction']): string {
-  const { name, customerName, bankName, accountNumber = '' } = counterparty;
+  const { customerName, bankName, accountNumber = '' } = counterparty;
   if (type === 'transfer') return `${bankName} · ${formatPayeeNumber(accountNumber)}`;
-  if (type === 'bill') return [customerName && name, narration].filter(Boolean).join(' · ');
+  if (type === 'bill') return [customerName, narration].filter(Boolean).join(' · ');
   return 'Automatic saving';
 }
