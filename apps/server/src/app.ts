@@ -55,7 +55,7 @@ export async function createApp(options: AppOptions): Promise<App> {
 }
 
 export async function createContext({ settings, log, database, ...options }: AppOptions): Promise<Context> {
-  const { db } = database;
+  const { db, runTransaction } = database;
   await migrate(db, FEATURES);
   const keys = await openInstallation(db, settings);
 
@@ -68,6 +68,7 @@ export async function createContext({ settings, log, database, ...options }: App
     settings,
     log,
     db,
+    runTransaction,
     keys,
     clock,
     config: await loadConfig(db, clock.now()),

@@ -23,10 +23,10 @@ export interface Authorised {
 }
 
 /** Checks a payment and takes its money, in one database transaction. The provider is not called yet. */
-export const authorise = batchedOnBooks<PlannedPayment, Authorised>(
-  ({ userId, plan }) => (plan instanceof Refusal ? [userId] : [userId, ...(plan.payeeIds ?? [])]),
-  async (books, payments) => {
-    const payers = await loadPayers(books, payments);
+export const authorise = batchedOnBooks<PlannedPayment, Authorised, Payers>({
+  walletsOf: ({ userId, plan }) => (plan instanceof Refusal ? [userId] : [userId, ...(plan.payeeIds ?? [])]),
+  load: loadPayers,
+  async handle(books, payments, payers) {
     const results: (Authorised | Refusal | typeof TRY_AGAIN)[] = [];
     for (const payment of payments) {
       // Money that arrived in this batch may be owed, and reactions collect it only at the batch's end.
@@ -36,7 +36,7 @@ export const authorise = batchedOnBooks<PlannedPayment, Authorised>(
     }
     return results;
   },
-);
+});
 
 async function authoriseOne(
   books: Books,

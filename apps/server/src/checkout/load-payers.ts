@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
-import type { Books } from '../ledger/books.ts';
 import type { TransactionRow } from '../ledger/schema.ts';
+import { snakeCase } from '../platform/database/query-builder.ts';
 import { anyOf } from '../platform/database/tables.ts';
+import type { Work } from '../platform/work.ts';
 import { PAYER_FIELDS, type Payer, type Payment } from './payment.ts';
 
 export interface Payers {
@@ -15,20 +15,20 @@ export function referenceKey({ userId, reference }: { userId: string; reference:
   return `${userId} ${reference}`;
 }
 
-const PAYER_COLUMNS = sql.join(PAYER_FIELDS.map((field) => sql.ref(`users.${field}`)));
+const READ_PAYERS = `
+  select ${PAYER_FIELDS.map((field) => `users.${snakeCase(field)}`).join()},
+    (select id from sessions where id = asked.session_id and user_id = asked.user_id) session_id,
+    (select id from transactions where user_id = asked.user_id and reference = asked.reference) earlier_id
+  from unnest($1::uuid[], $2::uuid[], $3::uuid[]) asked (user_id, session_id, reference)
+  join users on users.id = asked.user_id`;
 
 /** Read after the locks are held, so that a sign-in ended or a reference used a moment ago is seen. */
-export async function loadPayers({ db }: Books, payments: readonly Payment[]): Promise<Payers> {
-  const { rows } = await sql<Payer & { sessionId: string | null; earlierId: string | null }>`
-    select ${PAYER_COLUMNS},
-      (select id from sessions where id = asked.session_id and user_id = asked.user_id) session_id,
-      (select id from transactions where user_id = asked.user_id and reference = asked.reference) earlier_id
-    from unnest(
-      ${payments.map(({ userId }) => userId)}::uuid[],
-      ${payments.map(sessionIdOf)}::uuid[],
-      ${payments.map(({ reference }) => reference)}::uuid[]
-    ) asked (user_id, session_id, reference)
-    join users on users.id = asked.user_id`.execute(db);
+export async function loadPayers({ db, read }: Work, payments: readonly Payment[]): Promise<Payers> {
+  const rows = await read<Payer & { sessionId: string | null; earlierId: string | null }>(READ_PAYERS, [
+    payments.map(({ userId }) => userId),
+    payments.map(sessionIdOf),
+    payments.map(({ reference }) => reference),
+  ]);
 
   const payers = new Map<string, Payer>(rows.map((row) => [row.id, row]));
   const sessionIds = new Set(rows.map((row) => row.sessionId));

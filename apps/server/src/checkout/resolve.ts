@@ -1,7 +1,7 @@
 import type { Books } from '../ledger/books.ts';
 import { batchedOnBooks } from '../ledger/locking.ts';
 import type { TransactionRow } from '../ledger/schema.ts';
-import { anyOf } from '../platform/database/tables.ts';
+
 import { notFound } from '../platform/not-found.ts';
 import type { Outcome } from '../providers/payments-provider.ts';
 import { concludeAsPaid, concludeAsUnpaid } from './conclude.ts';
@@ -17,13 +17,12 @@ export interface Report {
 }
 
 /** The one door for news of a payment: the provider's reply, its webhook and a re-query all come this way. */
-export const resolvePayment = batchedOnBooks<Report, TransactionRow>(
-  (report) => [report.userId],
-  async (books, reports) => {
-    const ids = reports.map((report) => report.id);
-    const rows = await books.db.selectFrom('transactions').selectAll().where('id', '=', anyOf(ids)).execute();
+export const resolvePayment = batchedOnBooks<Report, TransactionRow, TransactionRow[]>({
+  walletsOf: (report) => [report.userId],
+  load: (work, reports) =>
+    work.read('select * from transactions where id = any($1)', [reports.map(({ id }) => id)]),
+  async handle(books, reports, rows) {
     const payments = new Map(rows.map((row) => [row.id, row]));
-
     const results = [];
     for (const { id, source, outcome } of reports) {
       const payment = payments.get(id);
@@ -32,7 +31,7 @@ export const resolvePayment = batchedOnBooks<Report, TransactionRow>(
     }
     return results;
   },
-);
+});
 
 /** `payment` must have been read with its wallet locked. */
 export async function applyReport(

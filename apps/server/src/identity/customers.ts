@@ -17,7 +17,7 @@ export type NewCustomer = Pick<
 
 export async function createCustomer(work: Work, details: NewCustomer): Promise<UserRow> {
   const id = details.id ?? newId(work.now);
-  await openWallet(work.db, id);
+  await openWallet(work.db, { userId: id, isReferred: details.referredBy !== null });
   return work.db
     .insertInto('users')
     .values({

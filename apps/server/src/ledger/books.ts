@@ -4,10 +4,16 @@ import type { Work } from '../platform/work.ts';
 import { type Account, pocketIdOf } from './accounts.ts';
 import type { Entry, TransactionRow, WalletRow } from './schema.ts';
 
-export type LockedWallet = Pick<
-  WalletRow,
-  'userId' | 'balanceKobo' | 'sentKobo' | 'sentOn' | 'ownDailyLimitKobo' | 'bettingLimit'
->;
+export const LOCKED_FIELDS = [
+  'userId',
+  'balanceKobo',
+  'sentKobo',
+  'sentOn',
+  'ownDailyLimitKobo',
+  'bettingLimit',
+  'isReferred',
+] as const;
+export type LockedWallet = Pick<WalletRow, (typeof LOCKED_FIELDS)[number]>;
 
 export interface Posting {
   from: Account;
@@ -89,9 +95,7 @@ export function openBooks(work: Work, lockedWallets: LockedWallet[]): Books {
     work.atCommit.update('wallets', WALLET_UPDATE, row);
   }
 
-  return {
-    ...work,
-    now,
+  const ledger: Omit<Books, keyof Work> = {
     today,
     recorded,
     concluded,
@@ -138,6 +142,7 @@ export function openBooks(work: Work, lockedWallets: LockedWallet[]): Books {
       });
     },
   };
+  return Object.assign(ledger, work, { now });
 }
 
 export function sentOnDay(wallet: Pick<WalletRow, 'sentKobo' | 'sentOn'>, day: Day): Kobo {

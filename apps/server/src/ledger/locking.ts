@@ -2,10 +2,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@naira/contract';
 import { createBatcher } from '../platform/batcher.ts';
 import { type Context, oncePerContext } from '../platform/context.ts';
-import { anyOf } from '../platform/database/tables.ts';
+import { snakeCase } from '../platform/database/query-builder.ts';
 import { notFound } from '../platform/not-found.ts';
-import { transact } from '../platform/work.ts';
-import { type Books, openBooks } from './books.ts';
+import { type Work, transact } from '../platform/work.ts';
+import { type Books, LOCKED_FIELDS, type LockedWallet, openBooks } from './books.ts';
 
 declare module '../platform/context.ts' {
   interface Feature {
@@ -23,29 +23,30 @@ export const TRY_AGAIN = Symbol('try again');
 const LONGEST_WAIT_MS = 10_000;
 const LONGEST_PAUSE_MS = 100;
 const BATCH_SIZE = 64;
-
 const MOST_WAITING = 2000;
+
+// The stronger FOR UPDATE would also block rows that merely refer to the wallet.
+const LOCK_FREE_WALLETS = `
+  select ${LOCKED_FIELDS.map(snakeCase).join()} from wallets where user_id = any($1) for no key update skip locked`;
 
 /**
  * Locks those of the wallets that are free, and `books.holds` says which. Nothing ever waits on a wallet
  * inside the database, so there is no deadlock, and one held wallet ties up no connection and no other customer.
+ * What `load` reads is sent behind the lock, in the same round trip.
  */
-export function withFreeWallets<Result>(
+export function withFreeWallets<Result, Loaded = undefined>(
   context: Context,
   userIds: readonly string[],
-  act: (books: Books) => Promise<Result> | Result,
+  act: (books: Books, loaded: Loaded) => Promise<Result> | Result,
+  load?: (work: Work) => Promise<Loaded>,
 ): Promise<Result> {
   return transact(context, async (work) => {
-    const wallets = await work.db
-      .selectFrom('wallets')
-      .select(['userId', 'balanceKobo', 'sentKobo', 'sentOn', 'ownDailyLimitKobo', 'bettingLimit'])
-      .where('userId', '=', anyOf(userIds))
-      // The stronger FOR UPDATE would also block rows that merely refer to the wallet.
-      .forNoKeyUpdate()
-      .skipLocked()
-      .execute();
+    const [wallets, loaded] = await Promise.all([
+      work.read<LockedWallet>(LOCK_FREE_WALLETS, [userIds]),
+      load?.(work),
+    ]);
     const books = openBooks(work, wallets);
-    const result = await act(books);
+    const result = await act(books, loaded as Loaded);
     for (const feature of context.features) if (feature.react) await feature.react(books);
     return result;
   });
@@ -71,23 +72,35 @@ export function withBooks<Result>(
   );
 }
 
-/** `withBooks` for busy paths: concurrent items share one transaction. A Refusal is an item's result, not the batch's. */
-export function batchedOnBooks<Item, Result>(
-  walletsOf: (item: Item) => readonly string[],
-  handle: (books: Books, items: Item[]) => Promise<(Result | Refusal | typeof TRY_AGAIN)[]>,
-): (context: Context, item: Item) => Promise<Result> {
-  const batcherOf = oncePerContext((context) =>
-    createBatcher({
-      maxSize: BATCH_SIZE,
+export interface BatchedWork<Item, Result, Loaded> {
+  walletsOf: (item: Item) => readonly string[];
+  /** Reads for all the items, before it is known whose wallets were free. */
+  load?: (work: Work, items: Item[]) => Promise<Loaded>;
+  /** Given the items whose wallets are held. A Refusal is an item's result, not the batch's. */
+  handle: (books: Books, items: Item[], loaded: Loaded) => Promise<(Result | Refusal | typeof TRY_AGAIN)[]>;
+}
 
-      run: (items: Item[]) =>
-        withFreeWallets(context, items.flatMap(walletsOf), async (books) => {
-          const isReady = (item: Item): boolean => walletsOf(item).every((userId) => books.holds(userId));
-          const ready = items.filter(isReady);
-          const results = ready.length > 0 ? await handle(books, ready) : [];
-          return items.map((item) => (isReady(item) ? (results.shift() as Result | Refusal) : TRY_AGAIN));
-        }),
-    }),
+/** `withBooks` for busy paths: concurrent items share one transaction. */
+export function batchedOnBooks<Item, Result, Loaded = undefined>({
+  walletsOf,
+  load,
+  handle,
+}: BatchedWork<Item, Result, Loaded>): (context: Context, item: Item) => Promise<Result> {
+  function runBatch(context: Context, items: Item[]): Promise<(Result | Refusal | typeof TRY_AGAIN)[]> {
+    return withFreeWallets(
+      context,
+      items.flatMap(walletsOf),
+      async (books, loaded: Loaded) => {
+        const isReady = (item: Item): boolean => walletsOf(item).every((userId) => books.holds(userId));
+        const ready = items.filter(isReady);
+        const results = ready.length > 0 ? await handle(books, ready, loaded) : [];
+        return items.map((item) => (isReady(item) ? (results.shift() as Result | Refusal) : TRY_AGAIN));
+      },
+      load && ((work) => load(work, items)),
+    );
+  }
+  const batcherOf = oncePerContext((context) =>
+    createBatcher({ maxSize: BATCH_SIZE, run: (items: Item[]) => runBatch(context, items) }),
   );
 
   return async (context, item) => {

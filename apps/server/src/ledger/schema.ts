@@ -25,6 +25,8 @@ export interface WalletRow {
   sentOn: Day | null;
   ownDailyLimitKobo: Kobo | null;
   bettingLimit: BettingLimit | null;
+  /** Spares other customers' payments the query for a referral. */
+  isReferred: boolean;
 }
 
 export interface TransactionRow {
@@ -83,6 +85,7 @@ create table wallets (
   sent_kobo bigint not null default 0 check (sent_kobo >= 0),
   sent_on date,
   betting_limit jsonb,
+  is_referred boolean not null default false,
   own_daily_limit_kobo bigint check (own_daily_limit_kobo >= 0)
 ) with (fillfactor = 70);
 

@@ -5,8 +5,11 @@ import { notFound } from '../platform/not-found.ts';
 import type { VirtualAccount } from '../providers/payments-provider.ts';
 import { sentOnDay } from './books.ts';
 
-export async function openWallet(db: Db, userId: string): Promise<void> {
-  await db.insertInto('wallets').values({ userId, balanceKobo: ZERO_KOBO, sentKobo: ZERO_KOBO }).execute();
+export async function openWallet(db: Db, owner: { userId: string; isReferred: boolean }): Promise<void> {
+  await db
+    .insertInto('wallets')
+    .values({ ...owner, balanceKobo: ZERO_KOBO, sentKobo: ZERO_KOBO })
+    .execute();
 }
 
 export async function openPocket(db: Db, userId: string, id: string): Promise<void> {

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import type { Clock } from './clock.ts';
 import type { ConfigStore } from './config-store.ts';
 import type { Db } from './database/tables.ts';
+import type { RunTransaction } from './database/transaction.ts';
 import type { DueWorkRunner, Job } from './due-work.ts';
 import type { Keys } from './keys.ts';
 import type { Live } from './live.ts';
@@ -12,6 +13,8 @@ export interface Context {
   settings: Settings;
   log: Logger;
   db: Db;
+  /** Use `transact`, which wraps this. */
+  runTransaction: RunTransaction;
   clock: Clock;
   keys: Keys;
   live: Live;

@@ -1,16 +1,25 @@
-import { randomInt, randomUUID } from 'node:crypto';
-import { NIL, parse, v7 } from 'uuid';
+import { randomBytes, randomInt } from 'node:crypto';
+import { NIL, v7 } from 'uuid';
 
 /** Crockford's base 32, which leaves out the letters that are misread: I, L, O and U. */
 const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 const SEQUENCE_SIZE = 2 ** 31;
+const UUID_BYTES = 16;
+const POOL_BYTES = 16 * 1024;
 let sequence = 0;
+let pool = Buffer.alloc(0);
+let poolOffset = 0;
+
+/** Asking the system for a few bytes costs as much as asking for thousands, and a payment asks three times. */
+function pooledRandomBytes(length: number): Buffer {
+  if (poolOffset + length > pool.length) [pool, poolOffset] = [randomBytes(POOL_BYTES), 0];
+  return pool.subarray(poolOffset, (poolOffset += length));
+}
 
 /** A UUID that sorts by `now` and then by order of making, so "newest first" is "by id, descending". */
 export function newId(now: Date): string {
   sequence = (sequence + 1) % SEQUENCE_SIZE;
-  // Node buffers the entropy behind randomUUID, which makes it far cheaper than the library's own source.
-  return v7({ msecs: now.getTime(), seq: sequence, random: parse(randomUUID()) });
+  return v7({ msecs: now.getTime(), seq: sequence, random: pooledRandomBytes(UUID_BYTES) });
 }
 
 /** Sorts before every id made at or after `moment`, which turns a range of dates into a range of ids. */
@@ -21,7 +30,10 @@ export function firstIdAt(moment: Date): string {
 
 /** An unguessable code for people to read out and type. */
 export function randomCode(length: number): string {
-  return Array.from({ length }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join('');
+  return pooledRandomBytes(length).reduce(
+    (code, byte) => code + CODE_ALPHABET.charAt(byte % CODE_ALPHABET.length),
+    '',
+  );
 }
 
 export function randomDigits(length: number): string {

@@ -1,12 +1,10 @@
 import type { Context } from './context.ts';
 import { type BulkWrites, createBulkWrites } from './database/bulk-writes.ts';
-import { CommitUnknown } from './database/commit-unknown.ts';
-import type { Db } from './database/tables.ts';
+import type { OpenTransaction } from './database/transaction.ts';
 
 /** One database transaction. Never call the network inside one, nor use `context.db`, which is another connection. */
-export interface Work {
+export interface Work extends OpenTransaction {
   context: Context;
-  db: Db;
   now: Date;
   /** Rows that are written together in one statement just before the commit, and are not readable until then. */
   atCommit: BulkWrites;
@@ -21,13 +19,13 @@ export async function transact<Result>(
 ): Promise<Result> {
   const followUps: (() => unknown)[] = [];
   const changes = new Map<string, Set<string>>();
-  let isCommitting = false;
 
-  const committed = context.db.transaction().execute(async (db) => {
-    const { writes, flush } = createBulkWrites();
+  const result = await context.runTransaction(async ({ db, read }) => {
+    const { writes, asStatement } = createBulkWrites();
     const outcome = await act({
       context,
       db,
+      read,
       now: context.clock.now(),
       atCommit: writes,
       afterCommit: (action) => followUps.push(action),
@@ -37,12 +35,7 @@ export async function transact<Result>(
         changes.set(audience, known);
       },
     });
-    await flush(db);
-    isCommitting = true;
-    return outcome;
-  });
-  const result = await committed.catch((error: unknown) => {
-    throw isCommitting ? new CommitUnknown(error) : error;
+    return { result: outcome, lastWrite: asStatement() };
   });
 
   for (const followUp of followUps) {

@@ -6,7 +6,7 @@ import { creditWallet } from '../../ledger/movements.ts';
 import type { TransactionRow } from '../../ledger/schema.ts';
 import { openCase } from '../../operations/cases.ts';
 import { type Context, oncePerContext } from '../../platform/context.ts';
-import { anyOf } from '../../platform/database/tables.ts';
+import type { Work } from '../../platform/work.ts';
 import { type Deposit, holdInSuspense } from './suspense.ts';
 
 interface AddressedDeposit {
@@ -55,12 +55,14 @@ async function ownerOf(context: Context, accountNumber: string): Promise<string 
   return owners.get(accountNumber);
 }
 
-const bookDeposit = batchedOnBooks<AddressedDeposit, TransactionRow | undefined>(
-  ({ userId }) => (userId ? [userId] : []),
-  async (books, deposits) => {
-    const booked = await amountsAlreadyBooked(books, deposits);
-    const open = await openAccounts(books, deposits);
-
+const bookDeposit = batchedOnBooks<
+  AddressedDeposit,
+  TransactionRow | undefined,
+  [Map<string, Kobo>, Set<string>]
+>({
+  walletsOf: ({ userId }) => (userId ? [userId] : []),
+  load: (work, deposits) => Promise.all([amountsAlreadyBooked(work, deposits), openAccounts(work, deposits)]),
+  async handle(books, deposits, [booked, open]) {
     const results: (TransactionRow | undefined)[] = [];
     for (const { deposit, userId } of deposits) {
       const bookedKobo = booked.get(deposit.providerReference);
@@ -73,35 +75,25 @@ const bookDeposit = batchedOnBooks<AddressedDeposit, TransactionRow | undefined>
     }
     return results;
   },
-);
+});
 
 async function amountsAlreadyBooked(
-  { db }: Books,
+  { read }: Work,
   deposits: AddressedDeposit[],
-): Promise<Map<string | null, Kobo>> {
-  const references = anyOf(deposits.map(({ deposit }) => deposit.providerReference));
-  const rows = await db
-    .selectFrom('transactions')
-    .select(['providerReference', 'amountKobo'])
-    .where('providerReference', '=', references)
-    .unionAll(
-      db
-        .selectFrom('suspenseDeposits')
-        .select(['providerReference', 'amountKobo'])
-        .where('providerReference', '=', references),
-    )
-    .execute();
+): Promise<Map<string, Kobo>> {
+  const rows = await read<Pick<Deposit, 'providerReference' | 'amountKobo'>>(
+    `select provider_reference, amount_kobo from transactions where provider_reference = any($1)
+     union all select provider_reference, amount_kobo from suspense_deposits where provider_reference = any($1)`,
+    [deposits.map(({ deposit }) => deposit.providerReference)],
+  );
   return new Map(rows.map((row) => [row.providerReference, row.amountKobo]));
 }
 
-async function openAccounts({ db }: Books, deposits: AddressedDeposit[]): Promise<Set<string>> {
-  const userIds = anyOf(deposits.flatMap(({ userId }) => userId ?? []));
-  const users = await db
-    .selectFrom('users')
-    .select('id')
-    .where('id', '=', userIds)
-    .where('deletionRequestedAt', 'is', null)
-    .execute();
+async function openAccounts({ read }: Work, deposits: AddressedDeposit[]): Promise<Set<string>> {
+  const users = await read<{ id: string }>(
+    'select id from users where id = any($1) and deletion_requested_at is null',
+    [deposits.flatMap(({ userId }) => userId ?? [])],
+  );
   return new Set(users.map((user) => user.id));
 }
 

@@ -27,12 +27,12 @@ export const checkLoans: Job<Context> = {
 };
 
 /** Goes by the rows as they are under the lock, so running it again, or late, is harmless. */
-const checkBorrower = batchedOnBooks<string, undefined>(
-  (userId) => [userId],
-  async (books, userIds) => {
+const checkBorrower = batchedOnBooks<string, undefined>({
+  walletsOf: (userId) => [userId],
+  async handle(books, userIds) {
     const loans = await readOpenLoans(books.db, userIds);
     for (const loan of loans) if (hasLapsed(loan, books.now)) await endApplication(books, loan, 'expiry');
     await collectAndRestate(books, loans);
     return userIds.map(() => undefined);
   },
-);
+});

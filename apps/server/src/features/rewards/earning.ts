@@ -11,7 +11,7 @@ import { type Db, anyOf } from '../../platform/database/tables.ts';
 export async function noteQualifyingPayments(books: Books): Promise<void> {
   const { qualifyingKobo } = books.context.config.current().referrals;
   const payerIds = [...books.concluded]
-    .filter((payment) => qualifies(payment, qualifyingKobo))
+    .filter((payment) => books.wallet(payment.userId).isReferred && qualifies(payment, qualifyingKobo))
     .map(({ userId }) => userId);
   if (payerIds.length === 0) return;
 

@@ -1,6 +1,8 @@
 import { CompiledQuery } from 'kysely';
-import { type Database, NO_BROADCAST, queryBuilderOn } from './database.ts';
+import { type Database, NO_BROADCAST } from './database.ts';
 import { oneClientPool } from './one-client-pool.ts';
+import { queryBuilderOn } from './query-builder.ts';
+import { transactionsOn } from './transaction.ts';
 
 const AS_SAVEPOINTS: [RegExp, string][] = [
   [/^(begin$|start transaction)/, 'savepoint inner_work'],
@@ -24,7 +26,12 @@ export function allOrNothing<Result>(
       close: () => Promise.resolve(),
     });
     try {
-      return await use({ db: queryBuilderOn(pool), broadcast: NO_BROADCAST, close: () => pool.end() });
+      return await use({
+        db: queryBuilderOn(pool),
+        runTransaction: transactionsOn(pool),
+        broadcast: NO_BROADCAST,
+        close: () => pool.end(),
+      });
     } finally {
       await pool.end();
     }

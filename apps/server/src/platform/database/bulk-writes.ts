@@ -1,9 +1,11 @@
-import { CompiledQuery, type Insertable, type Selectable } from 'kysely';
-import type { Db, Tables } from './tables.ts';
+import type { Insertable, Selectable } from 'kysely';
+import { snakeCase } from './query-builder.ts';
+import type { Tables } from './tables.ts';
+import type { Statement } from './transaction.ts';
 
 type Row = Record<string, unknown>;
 
-/** All rows for one table must have the same fields. They are read at the flush, so later changes count. */
+/** All rows for one table must have the same fields. They are read at the commit, so later changes count. */
 export interface BulkWrites {
   insert<Table extends keyof Tables>(table: Table, row: Insertable<Tables[Table]>): void;
   /** Sets `columns` on the stored row with the same `key`. One row is updated at most once. */
@@ -26,7 +28,7 @@ interface Group {
 }
 
 /** Gathers rows for any number of tables and writes them in a single statement: one round trip a batch. */
-export function createBulkWrites(): { writes: BulkWrites; flush: (db: Db) => Promise<void> } {
+export function createBulkWrites(): { writes: BulkWrites; asStatement: () => Statement | undefined } {
   const groups = new Map<unknown, Group>();
 
   function add(table: string, shape: Group['shape'], row: object): void {
@@ -35,17 +37,16 @@ export function createBulkWrites(): { writes: BulkWrites; flush: (db: Db) => Pro
     group.rows.add(row as Row);
   }
 
-  async function flush(db: Db): Promise<void> {
-    if (groups.size === 0) return;
+  function asStatement(): Statement | undefined {
+    if (groups.size === 0) return undefined;
     const parts = [...groups.values()].map(statementFor);
     const steps = parts.map(({ text }, index) => `write${index} as (${text(`$${index + 1}::text::json`)})`);
-    const payloads = parts.map(({ payload }) => payload);
-    await db.executeQuery(CompiledQuery.raw(`with ${steps.join(', ')} select`, payloads));
+    return { text: `with ${steps.join(', ')} select`, parameters: parts.map(({ payload }) => payload) };
   }
 
   return {
     writes: { insert: (table, row) => add(table, undefined, row), update: add },
-    flush,
+    asStatement,
   };
 }
 
@@ -82,8 +83,4 @@ function toRecords(rows: Set<Row>, fields: readonly string[], columns: string[])
     });
     return record;
   });
-}
-
-function snakeCase(name: string): string {
-  return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }

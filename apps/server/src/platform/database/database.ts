@@ -1,5 +1,5 @@
-import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import type { Db } from './tables.ts';
+import type { RunTransaction } from './transaction.ts';
 
 /** Messages between the nodes that share a database. */
 export interface Broadcast {
@@ -12,6 +12,7 @@ export const NO_BROADCAST: Broadcast = { send: () => Promise.resolve(), listen: 
 
 export interface Database {
   db: Db;
+  runTransaction: RunTransaction;
   broadcast: Broadcast;
   close(): Promise<void>;
 }
@@ -32,11 +33,4 @@ function exactNumber(text: string): number {
   if (Math.abs(value) > Number.MAX_SAFE_INTEGER)
     throw new RangeError(`${text} is too large: select it as text`);
   return value;
-}
-
-export function queryBuilderOn(pool: PostgresPool): Db {
-  return new Kysely({
-    dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
-  });
 }

@@ -1,4 +1,5 @@
 import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pLimit from 'p-limit';
 
 export interface OneClient {
   run(text: string, parameters: unknown[]): Promise<{ rows?: unknown[]; rowCount: number }>;
@@ -8,10 +9,12 @@ export interface OneClient {
 /** Lends a single connection to one transaction at a time. */
 export function oneClientPool(client: OneClient): PostgresPool {
   let lastLoan = Promise.resolve();
+  // A transaction sends several statements without waiting, and relies on their order.
+  const inTurn = pLimit(1);
 
   async function query(text: string, parameters: unknown[]): Promise<unknown> {
     const command = /^(insert|update|delete)/.exec(text)?.[0].toUpperCase();
-    return { command, ...(await client.run(text, parameters)) };
+    return { command, ...(await inTurn(() => client.run(text, parameters))) };
   }
 
   async function connect(): Promise<PostgresPoolClient> {

@@ -1,7 +1,9 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { StartupError } from '../startup-error.ts';
-import { type Broadcast, type Database, PARSERS, queryBuilderOn } from './database.ts';
+import { type Broadcast, type Database, PARSERS } from './database.ts';
+import { queryBuilderOn } from './query-builder.ts';
+import { transactionsOn } from './transaction.ts';
 
 const POOL_SIZE = 16;
 const CHANNEL = 'naira_wallet';
@@ -23,7 +25,7 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     // A paused node must not hold its wallet locks for ever.
     idle_in_transaction_session_timeout: 15_000,
   };
-  const pool = new pg.Pool({ ...connection, max: POOL_SIZE });
+  const pool = new pg.Pool({ ...connection, max: POOL_SIZE, pipeline: true });
   // Without listeners, a dropped connection would end the process.
   pool.on('error', () => undefined);
   pool.on('connect', (client) =>
@@ -34,10 +36,10 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     throw new StartupError(`Cannot reach the database in DATABASE_URL: ${error.message || error.code}`);
   });
 
-  const db = queryBuilderOn(pool);
   const { broadcast, stopListening } = notifyBroadcast(pool, connection);
   return {
-    db,
+    db: queryBuilderOn(pool),
+    runTransaction: transactionsOn(pool),
     broadcast,
     async close() {
       await stopListening();
