@@ -48,6 +48,17 @@ export function cacTerms(kind: CacKind, { cac }: Config): CacTerms {
   return { feeKobo, refundKobo: subtractKobo(feeKobo, cac.keptOnRejectionKobo) };
 }
 
+export function cacFilingName(filing: { registeredName: string | null; proposedNames: string[] }): string {
+  return filing.registeredName ?? filing.proposedNames[0] ?? '';
+}
+
+export function certificateFileName(
+  filing: { registrationNumber: string | null },
+  mediaType: string,
+): string {
+  return `CAC-${filing.registrationNumber?.replace(' ', '-')}.${mediaType === 'application/pdf' ? 'pdf' : 'jpg'}`;
+}
+
 /** On one line, as typed; undefined if it has no letter or digit. */
 export function parseBusinessName(text: string): string | undefined {
   const name = plainText(text).replace(/\s+/g, ' ');

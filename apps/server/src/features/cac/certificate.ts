@@ -1,4 +1,5 @@
 import { Refusal } from '@naira/contract';
+import { certificateFileName } from '@naira/rules';
 import type { Context } from '../../platform/context.ts';
 import { cleanPhoto } from '../../platform/files/clean-photo.ts';
 import { type StoredFile, readFile } from '../../platform/files/file-store.ts';
@@ -28,7 +29,7 @@ export async function checkCertificate(bytes: Buffer): Promise<Certificate> {
 export async function certificateOf(context: Context, filing: FilingRow): Promise<FileReply> {
   if (!filing.certificateId) throw notFound('certificate')();
   const { contentType, bytes } = await readFile(context, { id: filing.certificateId });
-  const fileName = `CAC ${filing.registrationNumber}.${contentType === PDF ? 'pdf' : 'jpg'}`;
+  const fileName = certificateFileName(filing, contentType);
   return { contentType, fileName, body: bytes };
 }
 

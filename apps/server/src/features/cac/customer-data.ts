@@ -1,15 +1,16 @@
+import { cacFilingName } from '@naira/rules';
 import type { DeletionBlocker } from '../../identity/customer-hooks.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { Context } from '../../platform/context.ts';
 import { everyItem } from '../../platform/database/paging.ts';
-import { nameOf, presentFiling, readOpenFilings, saveFiling } from './filings.ts';
+import { presentFiling, readOpenFilings, saveFiling } from './filings.ts';
 
 const ERASED = 'Erased';
 
 export async function filingBlockers({ db }: Books, userId: string): Promise<DeletionBlocker[]> {
   return (await readOpenFilings(db, userId)).map((filing) => ({
     code: 'open_filing',
-    message: `Your CAC filing for ${nameOf(filing)} is open. Wait for its result, or ask support to end it.`,
+    message: `Your CAC filing for ${cacFilingName(filing)} is open. Wait for its result, or ask support to end it.`,
   }));
 }
 

@@ -1,5 +1,5 @@
 import { type BodyOf, type QueryOf, Refusal } from '@naira/contract';
-import { CAC_KIND_WORDS, formatNairaShort, parseRegistrationNumber } from '@naira/rules';
+import { CAC_KIND_WORDS, formatNairaShort, parseRegistrationNumber, cacFilingName } from '@naira/rules';
 import { readCustomer } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
@@ -10,7 +10,7 @@ import type { Context } from '../../platform/context.ts';
 import { storeFile } from '../../platform/files/file-store.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import type { Certificate } from './certificate.ts';
-import { CAC_COUNTERPARTY, moved, nameOf, readFiling, saveFiling } from './filings.ts';
+import { CAC_COUNTERPARTY, moved, readFiling, saveFiling } from './filings.ts';
 import type { FilingRow } from './schema.ts';
 
 type Decision = BodyOf<'POST /ops/v1/cac/filings/:id/decision'>;
@@ -41,7 +41,7 @@ export async function actOnFiling(
 
 export function decide(books: Books, before: FilingRow, { status, note }: Decision): Outcome {
   const filing = moved(books, before, status, note.trim());
-  const yourFiling = `Your CAC filing for ${nameOf(filing)}`;
+  const yourFiling = `Your CAC filing for ${cacFilingName(filing)}`;
   switch (status) {
     case 'in_review':
       return {
@@ -78,7 +78,7 @@ function refund(books: Books, filing: FilingRow): string | null {
     category: 'cac',
     amountKobo: filing.refundKobo,
     counterparty: CAC_COUNTERPARTY,
-    narration: `${nameOf(filing)} was rejected`,
+    narration: `${cacFilingName(filing)} was rejected`,
     subjectId: filing.id,
   }).id;
 }

@@ -58,10 +58,6 @@ export async function saveFiling(books: Books, filing: FilingRow): Promise<void>
   queueChanged(books, CAC_QUEUE);
 }
 
-export function nameOf({ registeredName, proposedNames }: FilingRow): string {
-  return registeredName ?? proposedNames[0] ?? '';
-}
-
 export function presentFiling<Row extends FilingRow>({
   certificateId,
   createdAt,

@@ -1,13 +1,20 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type BodyOf, type CacDetails, Refusal } from '@naira/contract';
-import { CAC_LIMITS, type CacTerms, cacTerms, formatNairaShort, isSameBusinessName } from '@naira/rules';
+import {
+  CAC_LIMITS,
+  type CacTerms,
+  cacTerms,
+  formatNairaShort,
+  isSameBusinessName,
+  cacFilingName,
+} from '@naira/rules';
 import type { PaymentDraft, PaymentKind } from '../../checkout/payment.ts';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
 import type { Context } from '../../platform/context.ts';
 import { newId } from '../../platform/ids.ts';
 import { checkDetails, documentIdsOf } from './check-details.ts';
-import { CAC_COUNTERPARTY, moved, nameOf, readFiling, readOpenFilings, saveFiling } from './filings.ts';
+import { CAC_COUNTERPARTY, moved, readFiling, readOpenFilings, saveFiling } from './filings.ts';
 import type { FilingRow } from './schema.ts';
 
 type Submission = Omit<BodyOf<'POST /v1/cac/filings'>, 'reference' | 'pin'>;
@@ -78,7 +85,7 @@ function agreeTerms({ context }: Books, { kind, expectedFeeKobo, expectedRefundK
 /** A draft can outlive its payment, and must not be paid for again under a new reference. */
 async function requireRoomFor({ db }: Books, userId: string, name: string): Promise<void> {
   const open = await readOpenFilings(db, userId);
-  if (open.some((filing) => isSameBusinessName(nameOf(filing), name)))
+  if (open.some((filing) => isSameBusinessName(cacFilingName(filing), name)))
     throw new Refusal('conflict', `You have already paid to register ${name}. Follow it under Business.`);
   if (open.length >= CAC_LIMITS.openFilings)
     throw new Refusal('limit_exceeded', `You can have ${CAC_LIMITS.openFilings} filings open at once.`);
