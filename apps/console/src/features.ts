@@ -1,5 +1,6 @@
 import type { ConsoleFeature } from './feature.ts';
 import { approvals } from './features/approvals/approvals.ts';
+import { cac } from './features/cac/cac.ts';
 import { cases } from './features/cases/cases.ts';
 import { chat } from './features/chat/chat.ts';
 import { customers } from './features/customers/customers.ts';
@@ -28,6 +29,7 @@ export const FEATURES: readonly ConsoleFeature[] = [
   chat,
   kyc,
   loans,
+  cac,
   pos,
   deletions,
   vault,

@@ -1,6 +1,7 @@
 import { checkout } from './checkout';
 import { bills } from './features/bills';
 import { business } from './features/business';
+import { cac } from './features/cac';
 import { chat } from './features/chat';
 import { counter } from './features/counter';
 import { dataCopy } from './features/data-copy';
@@ -19,6 +20,7 @@ import { pos } from './features/pos';
 import { rewards } from './features/rewards';
 import { schedules } from './features/schedules';
 import { send } from './features/send';
+import { statements } from './features/statements';
 import { vault } from './features/vault';
 import { transactions } from './features/transactions';
 import type { Feature } from './navigation';
@@ -37,11 +39,13 @@ export const FEATURES: readonly Feature[] = [
   paymentWarnings,
   schedules,
   transactions,
+  statements,
   insights,
   rewards,
   vault,
   loans,
   business,
+  cac,
   counter,
   pos,
   chat,

@@ -51,13 +51,14 @@ export function DownloadButton({
   load,
 }: {
   label: string;
-  fileName: string;
+  /** A function, where the name depends on the file's type. */
+  fileName: string | ((file: Blob) => string);
   load: () => Promise<Blob>;
 }): ReactNode {
   const download = useMutation({
     mutationFn: load,
     onError: ({ message }) => notifications.show({ color: 'red', message }),
-    onSuccess: (blob) => saveFile(blob, fileName),
+    onSuccess: (blob) => saveFile(blob, typeof fileName === 'string' ? fileName : fileName(blob)),
   });
   return (
     <Button

@@ -3,9 +3,9 @@ import { MINUTE_MS } from '@naira/rules';
 import { useQuery } from '@tanstack/react-query';
 import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Image, Platform, View } from 'react-native';
-import { api, uploadPhoto } from '../api';
+import { api, messageOf, uploadPhoto } from '../api';
 import { dataUriOf } from '../device/data-uri';
 import type { Photo, PhotoSource } from '../device/photo-types';
 import { openAppSettings, pickPhoto } from '../device/photos';
@@ -85,7 +85,7 @@ export function Picture({ source, label, width, height = width, isWhole }: Pictu
   );
 }
 
-/** Picks and uploads a photo. Its value is the upload's id, or `''`. */
+/** Picks and uploads a photo. Its value is the upload's id, or `''`. A failed upload can be sent again. */
 export function PhotoField({
   label,
   hint,
@@ -95,16 +95,26 @@ export function PhotoField({
   purpose,
 }: FieldProps<string> & Labelled & { purpose: PhotoPurpose }): ReactNode {
   const pick = usePhotoPicker();
-  const choose = async (): Promise<void> => {
-    const photo = await pick(purpose === 'selfie' ? 'selfie' : undefined);
-    if (photo) onChange(await uploadPhoto(photo, purpose));
-  };
+  const [unsent, setUnsent] = useState<{ photo: Photo; reason: string }>();
+  const shown = unsent?.photo ?? value;
+  const verb = shown ? 'Change' : 'Add';
+
+  async function upload(photo: Photo | undefined): Promise<void> {
+    if (!photo) return;
+    try {
+      onChange(await uploadPhoto(photo, purpose));
+      setUnsent(undefined);
+    } catch (failure) {
+      setUnsent({ photo, reason: `Not uploaded. ${messageOf(failure)}` });
+    }
+  }
+
   return (
-    <Field hint={hint} error={error}>
-      <FieldBox hasError={Boolean(error)}>
-        <Row padding="sm">
-          {value ? (
-            <Picture source={value} label={label} width={56} />
+    <Field hint={hint} error={unsent?.reason ?? error}>
+      <FieldBox hasError={Boolean(unsent ?? error)}>
+        <Row padding="sm" wrap>
+          {shown ? (
+            <Picture source={shown} label={label} width={56} />
           ) : (
             <IconTile icon={Camera} size={56} tone="neutral" />
           )}
@@ -112,13 +122,22 @@ export function PhotoField({
             {label}
           </Text>
           <Button
-            label={value ? 'Change' : 'Add'}
-            spokenLabel={`${value ? 'Change' : 'Add'} ${label}`}
+            label={verb}
+            spokenLabel={`${verb} ${label}`}
             variant="secondary"
             isSmall
             needsNetwork
-            onPress={choose}
+            onPress={async () => upload(await pick(purpose === 'selfie' ? 'selfie' : undefined))}
           />
+          {unsent && (
+            <Button
+              label="Retry"
+              spokenLabel={`Retry ${label}`}
+              isSmall
+              needsNetwork
+              onPress={() => upload(unsent.photo)}
+            />
+          )}
         </Row>
       </FieldBox>
     </Field>

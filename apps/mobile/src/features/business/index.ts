@@ -13,7 +13,7 @@ export const business: Feature = {
     Business: {
       component: BusinessScreen,
       path: 'business',
-      tab: { label: 'Business', icon: Store, order: 40 },
+      tab: { label: 'Business', icon: Store, order: 40, badge: 'cac-queries' },
     },
   },
 };

@@ -58,7 +58,7 @@ export function SteppedScreen({ stepped, ...props }: SteppedScreenProps): ReactN
           </Text>
           <Text variant="caption">{progress}</Text>
         </Row>
-        <ProgressBar label={progress} fraction={(step + 1) / titles.length} />
+        <ProgressBar label={progress} share={(step + 1) / titles.length} />
       </Stack>
       {props.queryNote ? <Notice tone="pending" title="What to change" message={props.queryNote} /> : null}
       {step === STEP.names && <NamesStep form={form} canChangeKind={props.canChangeKind} />}

@@ -1,6 +1,7 @@
 import type { Transaction, TransactionType } from '@naira/contract';
 import { lagosDay } from '@naira/rules';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import FileText from 'lucide-react-native/icons/file-text';
 import Search from 'lucide-react-native/icons/search';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { type ReactNode, useEffect, useState } from 'react';
@@ -60,7 +61,16 @@ export function TransactionsScreen(): ReactNode {
     <Screen
       title="Transactions"
       scrolls={false}
-      actions={<IconButton icon={SlidersHorizontal} label="Filter" onPress={chooseFilters} />}
+      actions={
+        <>
+          <IconButton
+            icon={FileText}
+            label="Statement"
+            onPress={() => navigator.open('Statement', { from: filters.from, to: filters.to })}
+          />
+          <IconButton icon={SlidersHorizontal} label="Filter" onPress={chooseFilters} />
+        </>
+      }
     >
       <Stack gap="sm" style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs }}>
         <TextField
