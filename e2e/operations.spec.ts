@@ -12,6 +12,7 @@ import { freePort, postgresProgram } from '../scripts/throwaway-postgres.ts';
 import { runAudit, test } from './support/operations.ts';
 
 const SUCCEEDS_AT_FIRST_CHECK = '1000000003';
+const PAUSE_PAYMENTS = /```sql\n([^`]+)/.exec(readFileSync('docs/operations.md', 'utf8'))![1];
 
 const run = (program: string, ...words: string[]) =>
   execFileSync(postgresProgram(program), words, { encoding: 'utf8' }).trim();
@@ -93,11 +94,20 @@ test('a dump restores to sound books, with PINs, files and pending payments', as
   run('pg_restore', '--no-owner', '--single-transaction', `--dbname=${url}`, dump);
   expect(runAudit(url)).toBe('The books are sound.');
 
+  run('psql', url, '-c', PAUSE_PAYMENTS);
   const restored = await startNode({ env: { DATABASE_URL: url } });
   const again = asTestCustomer(ada, restored.clientFor(ada.accessToken));
   await restored.advance(60_000);
   expect((await again.transaction(pending.id)).status).toBe('successful');
   expect((await again.api('GET /v1/uploads/:id', { params: photo })).type).toBe('image/jpeg');
+
+  await expect(again.transfer()).rejects.toMatchObject({ code: 'maintenance' });
+  const staff = await restored.staff();
+  const { version, config } = await staff.api('GET /ops/v1/config');
+  config.maintenance.on = false;
+  await staff.api('POST /ops/v1/config/changes', {
+    body: { baseVersion: version, config, reason: 'Reconciled' },
+  });
   expect((await again.transfer()).status).toBe('successful');
   expect(await again.balance()).toBe(naira(3_980));
 });
