@@ -27,6 +27,9 @@ export const authorise = batchedOnBooks<PlannedPayment, Authorised, Payers>({
   walletsOf: ({ userId, plan }) => (plan instanceof Refusal ? [userId] : [userId, ...(plan.payeeIds ?? [])]),
   load: loadPayers,
   async handle(books, payments, payers) {
+    const payerIds = payments.map(({ userId }) => userId);
+    for (const { collectDebts } of books.context.features)
+      if (collectDebts) await collectDebts(books, payerIds);
     const results: (Authorised | Refusal | typeof TRY_AGAIN)[] = [];
     for (const payment of payments) {
       // Money that arrived in this batch may be owed, and reactions collect it only at the batch's end.

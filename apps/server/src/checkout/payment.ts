@@ -9,6 +9,8 @@ declare module '../platform/context.ts' {
   interface Feature {
     /** Listed so that a schedule can find one by name. */
     payments?: PaymentKind<never>[];
+    /** Runs once for a batch, before any of its payments is priced, to take what the payers already owe. */
+    collectDebts?: (books: Books, payerIds: readonly string[]) => Promise<void>;
     /** Runs for every payment of every kind, just before the debit. It throws a Refusal to stop it, and writes nothing. */
     guardPayment?: (
       books: Books,

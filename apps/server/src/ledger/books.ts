@@ -11,6 +11,7 @@ export const LOCKED_FIELDS = [
   'sentOn',
   'ownDailyLimitKobo',
   'bettingLimit',
+  'debtDueOn',
   'isReferred',
 ] as const;
 export type LockedWallet = Pick<WalletRow, (typeof LOCKED_FIELDS)[number]>;

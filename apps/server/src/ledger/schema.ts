@@ -25,6 +25,8 @@ export interface WalletRow {
   sentOn: Day | null;
   ownDailyLimitKobo: Kobo | null;
   bettingLimit: BettingLimit | null;
+  /** The earliest due date that is unpaid, kept here so that finding no arrears costs no query. */
+  debtDueOn: Day | null;
   /** Spares other customers' payments the query for a referral. */
   isReferred: boolean;
 }
@@ -85,6 +87,7 @@ create table wallets (
   sent_kobo bigint not null default 0 check (sent_kobo >= 0),
   sent_on date,
   betting_limit jsonb,
+  debt_due_on date,
   is_referred boolean not null default false,
   own_daily_limit_kobo bigint check (own_daily_limit_kobo >= 0)
 ) with (fillfactor = 70);

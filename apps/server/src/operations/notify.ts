@@ -16,6 +16,8 @@ export interface Notice {
   link?: string;
   /** Another customer whom the text names. The notice is erased when they are. */
   mentionedId?: string | null;
+  /** Makes the email a receipt, which ends with the link that checks it. */
+  receiptCode?: string;
   /** Besides the app's own list and a push, which every notice gets unless it is secret. */
   channels?: Exclude<Channel, 'push'>[];
   isSecret?: boolean;
@@ -36,6 +38,7 @@ export function notify(
     isSecret,
     link: notice.link ?? null,
     mentionedId: notice.mentionedId ?? null,
+    receiptCode: notice.receiptCode ?? null,
     channels,
     unsent: channels,
     attempts: 0,

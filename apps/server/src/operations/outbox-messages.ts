@@ -1,4 +1,4 @@
-import type { Keys } from '../platform/keys.ts';
+import type { Context } from '../platform/context.ts';
 import type { Channel, Message } from '../providers/notifier.ts';
 import type { OutboxRow } from './schema.ts';
 
@@ -13,8 +13,8 @@ const PUSH_TEXT = 'Open Naira Wallet for the details.';
 
 /** What a notice says on each of `channels`. A channel that the person has no address for is left out. */
 export function messagesFor(
-  keys: Keys,
-  notice: Pick<OutboxRow, 'phone' | 'title' | 'text' | 'isSecret' | 'link'>,
+  { keys, settings }: Context,
+  notice: Pick<OutboxRow, 'phone' | 'title' | 'text' | 'isSecret' | 'link' | 'receiptCode'>,
   channels: readonly Channel[],
   contact: Contact | undefined,
 ): Message[] {
@@ -26,6 +26,10 @@ export function messagesFor(
       return (contact?.pushTokens ?? []).map((to) => ({ to, ...push }));
     }
     const to = addresses[channel];
-    return to ? [{ channel, to, title: notice.title, text }] : [];
+    const check =
+      channel === 'email' && notice.receiptCode && settings.publicUrl
+        ? `\n\nAnyone can check this receipt at ${settings.publicUrl}/r/${notice.receiptCode}`
+        : '';
+    return to ? [{ channel, to, title: notice.title, text: text + check }] : [];
   });
 }

@@ -76,6 +76,7 @@ export interface OutboxRow {
   isSecret: boolean;
   link: string | null;
   mentionedId: string | null;
+  receiptCode: string | null;
   channels: Channel[];
   unsent: Channel[];
   attempts: number;
@@ -142,6 +143,7 @@ create table outbox (
   is_secret boolean not null,
   link text,
   mentioned_id uuid,
+  receipt_code text,
   channels text[] not null,
   unsent text[] not null,
   attempts integer not null,

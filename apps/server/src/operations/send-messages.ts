@@ -84,7 +84,7 @@ async function attempt(
 ): Promise<Partial<OutboxRow>> {
   const unsent: OutboxRow['unsent'] = [];
   let failure: string | null = null;
-  for (const message of messagesFor(context.keys, notice, notice.unsent, contact)) {
+  for (const message of messagesFor(context, notice, notice.unsent, contact)) {
     try {
       await context.providers.notifier.send(message);
     } catch (error) {

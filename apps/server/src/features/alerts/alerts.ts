@@ -13,6 +13,7 @@ export const alerts: Feature = {
         userId,
         mentionedId: transaction.counterpartyId,
         link: `/transactions/${id}`,
+        receiptCode: transaction.verificationCode,
         channels: ['sms', 'email'],
         ...describe(transaction, books.wallet(userId).balanceKobo),
       });

@@ -30,4 +30,8 @@ export const LOAN_CHECKS: AuditCheck[] = [
       user_id, coalesce(expected.principal_kobo, 0), coalesce(booked.principal_kobo, 0)) problem
     from expected full join booked using (user_id)
     where expected.principal_kobo is distinct from booked.principal_kobo`,
+  sql`
+    select format('The wallet of %s says a debt is due on %L, but their loans give %L', user_id, debt_due_on, due_on) problem
+    from wallets left join (select user_id, min(next_due_on) due_on from loans group by user_id) owed using (user_id)
+    where debt_due_on is distinct from due_on`,
 ];

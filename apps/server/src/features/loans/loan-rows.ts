@@ -42,7 +42,16 @@ export function readRequests(db: Db, loanId: string): Promise<GuarantorRequestRo
 export async function changeLoan(books: Books, loan: LoanRow, changes: Partial<LoanRow>): Promise<void> {
   Object.assign(loan, changes);
   await books.db.updateTable('loans').set(changes).where('id', '=', loan.id).execute();
+  if (changes.nextDueOn !== undefined) await noteDebtOnWallet(books.db, loan.userId);
   loanChanged(books, loan);
+}
+
+async function noteDebtOnWallet(db: Db, userId: string): Promise<void> {
+  const earliest = db
+    .selectFrom('loans')
+    .select(({ fn }) => fn.min('nextDueOn').as('dueOn'))
+    .where('userId', '=', userId);
+  await db.updateTable('wallets').set({ debtDueOn: earliest }).where('userId', '=', userId).execute();
 }
 
 export function loanChanged(books: Books, loan: LoanRow): void {

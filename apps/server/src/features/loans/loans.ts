@@ -5,7 +5,7 @@ import { customerRoutes } from './customer-routes.ts';
 import { disbursal } from './decide.ts';
 import { checkLoans } from './due-work.ts';
 import { LOANS_QUEUE } from './loan-rows.ts';
-import { collectFromCredits, loanRepayment } from './repayments.ts';
+import { collectArrears, collectFromCredits, loanRepayment } from './repayments.ts';
 import { loansSchema } from './schema.ts';
 import { staffRoutes } from './staff-routes.ts';
 
@@ -15,6 +15,8 @@ export const loans: Feature = {
   payments: [loanRepayment],
   approvals: [disbursal],
   dueWork: [checkLoans],
+  // Arrears begin at midnight, and a payment may come before the job that collects them.
+  collectDebts: collectArrears,
   react: collectFromCredits,
   audits: LOAN_CHECKS,
   queues: [

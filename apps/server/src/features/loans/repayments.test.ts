@@ -99,6 +99,25 @@ describe('a due date', () => {
     expect(await borrower.balance()).toBe(1_266_667);
   });
 
+  test('is collected from a balance already held before it can be spent, though no job has run', async () => {
+    const [greedy, modest, repaying] = [await paidOut(server), await paidOut(server), await paidOut(server)];
+    const { clock } = server.context;
+    await clock.advance(msUntil(dayAfterDue(greedy)) - MINUTE_MS);
+    await modest.borrower.transfer();
+    expect(await modest.borrower.balance()).toBe(39_699_000);
+
+    await clock.advance(MINUTE_MS);
+    expect((await refusalOf(spendAll(greedy.borrower))).code).toBe('insufficient_funds');
+    await Promise.all([modest.borrower.transfer(), modest.borrower.transfer()]);
+    await repay(repaying, naira(1_000));
+    const balances = () => Promise.all([greedy, modest, repaying].map(({ borrower }) => borrower.balance()));
+    expect(await balances()).toEqual([36_266_667, 35_363_667, 36_166_667]);
+
+    await server.advance(0);
+    expect(await balances()).toEqual([36_266_667, 35_363_667, 36_166_667]);
+    expect(await reread(repaying)).toMatchObject({ status: 'disbursed', repaidKobo: 3_833_333 });
+  });
+
   test('is collected from money that another customer sends', async () => {
     const lending = await spent();
     await server.advance(msUntil(dayAfterDue(lending)));

@@ -44,15 +44,24 @@ export const loanRepayment: PaymentKind<{ id: string; amountKobo: Kobo }> = {
   }),
 };
 
-/** Runs on every batch, so it asks nothing unless money arrived. Freezes and maintenance do not stop it. */
+/** Freezes and maintenance do not stop it. */
 export async function collectFromCredits(books: Books): Promise<void> {
-  if (books.credited.size === 0) return;
   // New money can also raise what they may borrow.
   books.credited.forEach((userId) => books.changed(userId, ['loans']));
+  await collectArrears(books, [...books.credited]);
+}
+
+/** The locked wallets say who is overdue, so it asks nothing unless there is something to take. */
+export async function collectArrears(books: Books, userIds: readonly string[]): Promise<void> {
+  const debtorIds = userIds.filter((userId) => {
+    const { debtDueOn, balanceKobo } = books.wallet(userId);
+    return debtDueOn !== null && debtDueOn < books.today && balanceKobo > 0;
+  });
+  if (debtorIds.length === 0) return;
   const overdue = await books.db
     .selectFrom('loans')
     .selectAll()
-    .where('userId', '=', anyOf([...books.credited]))
+    .where('userId', '=', anyOf(debtorIds))
     .where('nextDueOn', '<', books.today)
     .orderBy('id')
     .execute();

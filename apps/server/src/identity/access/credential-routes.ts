@@ -19,10 +19,12 @@ const MOST_PASSKEYS = 20;
 export const credentialRoutes = [
   route('POST /v1/auth/passkey-options', requestOptions),
   route('POST /v1/auth/codes/check', (context, { body }) => confirmCode(context, body).then(() => DONE)),
-  route('POST /v1/auth/codes/resend', (context, { body }) => resendCode(context, body.challengeId)),
-  route('POST /v1/codes', async (context, { userId, body }) => {
+  route('POST /v1/auth/codes/resend', (context, { body, address }) =>
+    resendCode(context, address, body.challengeId),
+  ),
+  route('POST /v1/codes', async (context, { userId, body, address }) => {
     const { phone } = await requireCredential(context, userId, body.credential);
-    return sendCode(context, { purpose: body.purpose, userId, phone });
+    return sendCode(context, address, { purpose: body.purpose, userId, phone });
   }),
 
   route('GET /v1/credentials', ({ db }, { userId }) => readSignInMethods(db, userId)),

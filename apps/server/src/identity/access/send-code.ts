@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { type Challenge, Refusal } from '@naira/contract';
 import { CODE_LENGTH, CODE_LIFETIME_MS, CODE_RESEND_PAUSE_MS, HOUR_MS, MINUTE_MS, later } from '@naira/rules';
 import { notify } from '../../operations/notify.ts';
-import { spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Job } from '../../platform/due-work.ts';
 import { randomDigits } from '../../platform/ids.ts';
 import { type Work, transact } from '../../platform/work.ts';
+import { spendCode } from './code-limits.ts';
 import { codeText, startAgain } from './confirm-code.ts';
 import type { ChallengeRow, CodePurpose } from './schema.ts';
-
-const CODES = { what: 'codes for this number', most: 5, windowMs: HOUR_MS };
 
 /** The message says what the code does, so that a caller who asks for it is found out. */
 const WHAT_IT_DOES: Record<CodePurpose, string> = {
@@ -26,10 +24,11 @@ type Recipient = Pick<ChallengeRow, 'purpose' | 'userId' | 'phone'>;
 
 export async function sendCode(
   context: Context,
+  address: string,
   recipient: Recipient,
   details: object = {},
 ): Promise<Challenge> {
-  await spendCode(context, recipient);
+  await spendCode(context, recipient, address);
   return transact(context, async (work) => {
     const id = randomUUID();
     const { challenge, fresh } = issueCode(work, { ...recipient, id });
@@ -42,7 +41,7 @@ export async function sendCode(
   });
 }
 
-export async function resendCode(context: Context, id: string): Promise<Challenge> {
+export async function resendCode(context: Context, address: string, id: string): Promise<Challenge> {
   const earlier = await context.db
     .selectFrom('challenges')
     .selectAll()
@@ -54,7 +53,7 @@ export async function resendCode(context: Context, id: string): Promise<Challeng
       retryAt: resendAt.toISOString(),
     });
   }
-  await spendCode(context, earlier);
+  await spendCode(context, earlier, address);
   return transact(context, async (work) => {
     const { challenge, fresh } = issueCode(work, earlier);
     await work.db
@@ -65,11 +64,6 @@ export async function resendCode(context: Context, id: string): Promise<Challeng
       .executeTakeFirstOrThrow(startAgain);
     return challenge;
   });
-}
-
-/** Counted by purpose, so that a stranger asking for resets cannot stop the owner from signing in. */
-function spendCode(context: Context, { purpose, phone }: Recipient): Promise<void> {
-  return spendAttempt(context, CODES, `${purpose} ${phone}`);
 }
 
 function issueCode(

@@ -13,7 +13,7 @@ import { ownerOfPasskey, requirePassword } from './credentials.ts';
 import { sendCode } from './send-code.ts';
 
 export const signInRoutes = [
-  route('POST /v1/auth/sign-in', async (context, { body }) => {
+  route('POST /v1/auth/sign-in', async (context, { body, address }) => {
     const { id: userId, phone } = requireOpen(await identify(context, body));
     const signedIn = await withBooks(context, [userId], async (books) => {
       const isKnown = await findDevice(books.db, userId, body.device);
@@ -21,7 +21,7 @@ export const signInRoutes = [
     });
     return signedIn
       ? { signedIn }
-      : { challenge: await sendCode(context, { purpose: 'sign_in', userId, phone }) };
+      : { challenge: await sendCode(context, address, { purpose: 'sign_in', userId, phone }) };
   }),
 
   route('POST /v1/auth/sign-in/finish', async (context, { body }) => {

@@ -14,7 +14,7 @@ type Applicant = Omit<NewCustomer, 'passwordHash' | 'createdAt'> & { id: string 
 
 /** No account exists until the last step, so an abandoned sign-up holds nobody's number. */
 export const signUpRoutes = [
-  route('POST /v1/auth/sign-up', async (context, { body }) => {
+  route('POST /v1/auth/sign-up', async (context, { body, address }) => {
     const applicant: Applicant = {
       id: newId(context.clock.now()),
       phone: readTyped('phone', body.phone),
@@ -24,7 +24,12 @@ export const signUpRoutes = [
       referredBy: await findReferrer(context.db, body.referralCode),
     };
     if (await findByPhone(context.db, applicant.phone)) throw phoneTaken();
-    return sendCode(context, { purpose: 'sign_up', userId: applicant.id, phone: applicant.phone }, applicant);
+    return sendCode(
+      context,
+      address,
+      { purpose: 'sign_up', userId: applicant.id, phone: applicant.phone },
+      applicant,
+    );
   }),
 
   route('POST /v1/auth/sign-up/passkey-options', async (context, { body }) => {

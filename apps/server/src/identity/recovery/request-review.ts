@@ -23,7 +23,7 @@ const REVIEWS = { what: 'identity reviews', most: 5, windowMs: DAY_MS };
 type Request = Pick<IdentityReviewRow, 'newPhone' | 'passwordHash' | 'idNumberMatches'>;
 
 export const requestReviewRoutes = [
-  route('POST /v1/auth/identity-review', async (context, { body }) => {
+  route('POST /v1/auth/identity-review', async (context, { body, address }) => {
     const { id: userId, phone, identityHash } = await accountToRecover(context.db, body.phone);
     const reachedAt = body.newPhone ? readTyped('phone', body.newPhone, 'newPhone') : phone;
     const newPhone = reachedAt === phone ? null : reachedAt;
@@ -36,7 +36,7 @@ export const requestReviewRoutes = [
       idNumberMatches: hashes && identityHash ? hashes.includes(identityHash) : null,
       passwordHash: await hashPassword(readTyped('password', body.newPassword, 'newPassword')),
     };
-    return sendCode(context, { purpose: 'identity_review', userId, phone: reachedAt }, request);
+    return sendCode(context, address, { purpose: 'identity_review', userId, phone: reachedAt }, request);
   }),
 
   route('POST /v1/auth/identity-review/:challengeId/selfie', async (context, { params, file }) => {

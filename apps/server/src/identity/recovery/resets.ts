@@ -36,9 +36,9 @@ export const resetRoutes = [
     });
   }),
 
-  route('POST /v1/auth/password-reset', async (context, { body }) => {
+  route('POST /v1/auth/password-reset', async (context, { body, address }) => {
     const { id: userId, phone } = await accountToRecover(context.db, body.phone);
-    return sendCode(context, { purpose: 'reset_password', userId, phone });
+    return sendCode(context, address, { purpose: 'reset_password', userId, phone });
   }),
 
   route('POST /v1/auth/password-reset/finish', async (context, { body }) => {
