@@ -1,3 +1,4 @@
+import { webcrypto } from 'node:crypto';
 import { Refusal } from '@naira/contract';
 import { SignJWT, decodeProtectedHeader, jwtVerify } from 'jose';
 import { LRUCache } from 'lru-cache';
@@ -48,13 +49,24 @@ async function verify(keys: Keys, token: string): Promise<CheckedClaims> {
     aud: AccessClaims['audience'];
     sub: string;
     exp: number;
-  }>(token, key, { algorithms: ['HS256'] });
+  }>(token, await imported(key), { algorithms: ['HS256'] });
   return {
     audience: payload.aud,
     subject: payload.sub,
     sessionId: payload.sid,
     expiresAtMs: Math.min(payload.exp * 1000, untilMs),
   };
+}
+
+const importedKeys = new WeakMap<Uint8Array, Promise<webcrypto.CryptoKey>>();
+
+/** Given bytes, jose imports them again for every token. */
+function imported(key: Uint8Array): Promise<webcrypto.CryptoKey> {
+  const importing =
+    importedKeys.get(key) ??
+    webcrypto.subtle.importKey('raw', key, { name: 'HMAC', hash: 'SHA-256' }, false, ['verify']);
+  importedKeys.set(key, importing);
+  return importing;
 }
 
 export function signedOut(): Refusal {

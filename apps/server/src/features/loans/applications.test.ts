@@ -11,28 +11,38 @@ import {
   paidOut,
   reread,
 } from '../../testing/lending.ts';
+import { fileForm, linkTerminal } from '../../testing/pos-driver.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
 const server = useTestServer();
 
 describe('eligibility', () => {
   test('counts bank credits and net POS settlements of the last 30 days, and nothing else', async () => {
-    const [ada, friend] = await Promise.all([makeBorrower(server), makeBorrower(server)]);
-    await withBooks(server.context, [ada.id], (books) => {
-      const details = { userId: ada.id, counterparty: { name: 'Shop front' } };
-      creditWallet(books, 'pos_acquirer', {
-        ...details,
-        type: 'pos_settlement',
-        amountKobo: kobo(9_950_000),
-      });
-      creditWallet(books, 'adjustments', { ...details, type: 'adjustment', amountKobo: naira(5_000) });
-    });
+    const [ada, friend, staff] = await Promise.all([
+      makeBorrower(server),
+      makeBorrower(server),
+      server.staff(),
+    ]);
+    const { terminalId } = await linkTerminal(ada, staff);
+    const form = fileForm(`Terminal ID,Date,Gross,Charges\n${terminalId},2027-01-06,100000.00,500.00`);
+    await staff.api('POST /ops/v1/pos/settlement-files', { query: { dryRun: false }, form });
+    await server.advance(DAY_MS);
+    await withBooks(server.context, [ada.id], (books) =>
+      creditWallet(books, 'adjustments', {
+        userId: ada.id,
+        counterparty: { name: 'Naira Wallet' },
+        type: 'adjustment',
+        amountKobo: naira(5_000),
+      }),
+    );
     await friend.transfer({ bankCode: 'WALLET', accountNumber: ada.phone });
     const eligibility = () => ada.api('GET /v1/loans/eligibility');
 
     expect(await eligibility()).toMatchObject({ eligible: true, maxKobo: 19_975_000, reasons: [] });
-    await server.advance(29 * DAY_MS);
+    await server.advance(28 * DAY_MS);
     expect((await eligibility()).maxKobo).toBe(19_975_000);
+    await server.advance(DAY_MS);
+    expect((await eligibility()).maxKobo).toBe(4_975_000);
     await server.advance(DAY_MS);
     expect(await eligibility()).toMatchObject({ eligible: false, maxKobo: 0 });
   });
