@@ -23,7 +23,7 @@ export function liveProviders(settings: ProviderSettings, tools: LiveTools): Pro
   };
 
   function sellerOf({ billerCode }: { billerCode: string }): BillsProvider {
-    const seller = sellers.find(({ serves }) => serves(billerCode));
+    const seller = sellers.find((candidate) => candidate.serves(billerCode));
     if (!seller) throw new Error(`No provider is configured for ${billerCode}`);
     return seller;
   }

@@ -1,7 +1,7 @@
 import type { Day, Kobo } from '@naira/rules';
 import type { Order } from './payments-provider.ts';
 
-export interface DepositEntry {
+interface DepositEntry {
   kind: 'deposit';
   providerReference: string;
   amountKobo: Kobo;
@@ -30,7 +30,7 @@ export interface ProviderAccount {
   findRecord(movement: Movement): Promise<ProviderRecord | undefined>;
 }
 
-export interface ConfirmedDeposit {
+interface ConfirmedDeposit {
   providerReference: string;
   /** Undefined if it is not a plain amount of naira. */
   amountKobo: Kobo | undefined;

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, test } from 'vitest';
 import { serveFake } from '../testing/fakes/fake-http.ts';
 import { providerHttp } from './provider-http.ts';
 import { microNairaAt } from './read-json.ts';
 
 let fake;
-beforeAll(async () => void (fake = await serveFake({}, () => undefined)));
-afterAll(() => fake.close());
+beforeEach(async () => void (fake = await serveFake({}, () => undefined)));
+afterEach(() => fake.close());
 
 test.each([
   ['silence', 50, 'timed out'],

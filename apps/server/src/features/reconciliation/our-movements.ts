@@ -22,10 +22,11 @@ export async function* ourMovements(db: Db, day: Day): AsyncGenerator<OurMovemen
     .where('id', '<', end)
     .where('providerReference', 'is not', null)
     // A deposit released from suspense counts on the day that it arrived.
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('suspenseDeposits as held')
+    .where((where) =>
+      where.not(
+        where.exists(
+          where
+            .selectFrom('suspenseDeposits as held')
             .select('held.id')
             .whereRef('held.providerReference', '=', 'transactions.providerReference'),
         ),

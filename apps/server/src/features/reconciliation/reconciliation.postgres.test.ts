@@ -117,6 +117,18 @@ test('a long day is compared whole, across pages', async () => {
   expect(await ola.balance()).toBe(naira(3500));
 });
 
+test('a purchase reversed days later gives back its commission', async () => {
+  await live.advance(DAY_MS);
+  const [day, { providerReference: requestId }] = [today(), await buyToken(await live.customer(5000))];
+  await live.advance(3 * DAY_MS);
+  const [, commissionsKobo] = await booked();
+  live.fakes.vtpass.purchases.set(requestId, { code: '040' });
+  await live.post('/webhooks/vtpass', { type: 'transaction-update', data: { requestId } });
+  await live.advance(DAY_MS);
+  expect((await runsOf(day)).VTpass).toMatchObject({ status: 'clean', commissionsKobo: 0 });
+  expect((await booked())[1]).toBe(commissionsKobo - 3000);
+});
+
 test('a low balance opens one case, which a top-up closes', async () => {
   live.fakes.flutterwave.wallet.balance = 99_999;
   await live.advance(10 * MINUTE_MS);

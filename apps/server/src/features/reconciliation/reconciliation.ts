@@ -9,13 +9,14 @@ import { transact } from '../../platform/work.ts';
 import { wholeKobo } from '../../providers/micro-naira.ts';
 import { costsCheck } from './book-costs.ts';
 import { checkFloat, latestFloat, watchProviders } from './float.ts';
-import { askForRun, reconcile } from './runs.ts';
+import { askForRun, reconcile, reopenReversedDays } from './runs.ts';
 import { type ReconciliationRow, reconciliationSchema } from './schema.ts';
 
 export const reconciliation: Feature = {
   migrations: { '630-reconciliation': reconciliationSchema },
   audits: [costsCheck],
   dueWork: [watchProviders, reconcile],
+  react: reopenReversedDays,
   routes: [
     route('GET /ops/v1/reconciliation/runs', ({ db }, { query }) =>
       pageOf(db.selectFrom('reconciliations').selectAll(), query, present),

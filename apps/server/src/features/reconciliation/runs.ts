@@ -1,6 +1,7 @@
 import { type Day, HOUR_MS, MINUTE_MS, addDays, lagosDay, later, startOfDay } from '@naira/rules';
 import type { Selectable } from 'kysely';
 import { sweepDeposits } from '../../checkout/deposits/confirm-deposit.ts';
+import type { Books } from '../../ledger/books.ts';
 import { withFreeWallets } from '../../ledger/locking.ts';
 import type { Context } from '../../platform/context.ts';
 import { claimDue, earliestDue } from '../../platform/database/claim-due.ts';
@@ -85,6 +86,20 @@ export async function scheduleDays(context: Context, since: Day): Promise<void> 
       .insertInto('reconciliations')
       .values(rowsFor(context, day, nightAfter(day)))
       .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+/** A reaction. A payment that comes back days later takes its fee or commission with it, so its day is run again. */
+export async function reopenReversedDays(books: Books): Promise<void> {
+  if (books.context.settings.mode === 'sandbox') return;
+  for (const { status, createdAt } of books.concluded) {
+    if (status !== 'reversed') continue;
+    await books.db
+      .updateTable('reconciliations')
+      .set({ dueAt: nightAfter(books.today) })
+      .where('day', '=', lagosDay(createdAt))
+      .where('dueAt', 'is', null)
       .execute();
   }
 }

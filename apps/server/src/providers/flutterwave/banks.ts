@@ -7,7 +7,7 @@ import { remembered } from '../remember.ts';
 import { complaintOf, dataOf, rowsOf } from './api.ts';
 
 export interface BankDirectory extends Pick<PaymentsProvider, 'listBanks' | 'resolveAccount'> {
-  theirCode(bankCode: string): Promise<string>;
+  theirCode: (bankCode: string) => Promise<string>;
 }
 
 /** Flutterwave's code, and the bank that our rules know by another. It applies only if the name agrees too. */

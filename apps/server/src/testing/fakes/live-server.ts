@@ -5,20 +5,13 @@ import { startStaffSession } from '../../identity/staff/staff-sessions.ts';
 import { auditBooks } from '../../ledger/audit.ts';
 import { randomDigits } from '../../platform/ids.ts';
 import { transact } from '../../platform/work.ts';
+import { LIVE_SETTINGS } from '../live-settings.ts';
 import { type TestCustomer, asTestCustomer } from '../sandbox-driver.ts';
 import { PASSWORD, newDevice, newPhone, selfieForm } from '../sign-up.ts';
 import { createTestDatabase } from '../test-database.ts';
 import { type TestServer, type TestServerOptions, startTestServer } from '../test-server.ts';
 import { type Fakes, startFakes } from './fakes.ts';
 
-const LIVE_SETTINGS = {
-  WALLET_MODE: 'live',
-  PUBLIC_URL: 'https://wallet.example.com',
-  TRUSTED_PROXIES: '127.0.0.1',
-  STAMP_DUTY: 'off',
-  WITHHOLDING_TAX: 'off',
-  NEW_DEVICE_LIMIT: 'off',
-};
 const PIN = '2580';
 
 export interface LiveServer {
