@@ -26,10 +26,11 @@ export async function createHttpServer(
   publicDir?: string,
 ): Promise<FastifyInstance> {
   const { settings } = context;
+  const loggerInstance: FastifyBaseLogger = context.log;
   const server = Fastify({
     https: settings.transport.tls ?? null,
     trustProxy: settings.transport.isProxy ?? false,
-    loggerInstance: context.log as FastifyBaseLogger,
+    loggerInstance,
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: BODY_LIMIT_BYTES,

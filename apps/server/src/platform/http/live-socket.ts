@@ -44,9 +44,10 @@ function tokenIn(message: Buffer): string {
 
 async function relay(socket: WebSocket, live: Live, admit: () => Promise<string>): Promise<void> {
   const send = (event: LiveEvent): void => socket.send(JSON.stringify(event));
-  const admitOrClose = (): Promise<string | void> =>
-    admit().catch((error: unknown) =>
-      socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : TRY_AGAIN_LATER),
+  const admitOrClose = (): Promise<string | undefined> =>
+    admit().catch(
+      (error: unknown) =>
+        void socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : TRY_AGAIN_LATER),
     );
 
   const audience = await admitOrClose();
