@@ -4,7 +4,7 @@ import { type AnyRequest, type RequestArguments, addressOf } from './request.ts'
 
 export const SERVER_TIME_HEADER = 'x-server-time';
 const TIMEOUT_MS = 45_000;
-const UPLOAD_TIMEOUT_MS = 180_000;
+const FILE_TIMEOUT_MS = 180_000;
 
 /** No usable answer came. Unlike a Refusal, this says nothing about whether the request took effect. */
 export class Unreachable extends Error {
@@ -54,7 +54,7 @@ async function send(
   // React Native has neither AbortSignal.timeout nor AbortSignal.any.
   const controller = new AbortController();
   const abort = (): void => controller.abort();
-  const timer = setTimeout(abort, request.form ? UPLOAD_TIMEOUT_MS : TIMEOUT_MS);
+  const timer = setTimeout(abort, request.form || request.isLarge ? FILE_TIMEOUT_MS : TIMEOUT_MS);
   request.signal?.addEventListener('abort', abort);
   try {
     const response = await fetch(options.baseUrl + path, {

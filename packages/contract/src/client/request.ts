@@ -7,20 +7,26 @@ type Part<Key extends string, Value> = [Value] extends [undefined]
     ? Partial<Record<Key, Value>>
     : Record<Key, Value>;
 
+interface RequestOptions {
+  signal?: AbortSignal;
+  /** Allows as long as an upload gets, for a file that may be large. */
+  isLarge?: boolean;
+}
+
 export type RequestOf<Name extends RouteName> = Part<'params', ParamsOf<Name>> &
   Part<'query', QueryOf<Name>> &
   Part<'body', BodyOf<Name>> &
-  (Routes[Name] extends { upload: object } ? { form: FormData } : unknown) & { signal?: AbortSignal };
+  (Routes[Name] extends { upload: object } ? { form: FormData } : unknown) &
+  RequestOptions;
 
 export type RequestArguments<Name extends RouteName> =
   Record<never, never> extends RequestOf<Name> ? [request?: RequestOf<Name>] : [request: RequestOf<Name>];
 
-export interface AnyRequest {
+export interface AnyRequest extends RequestOptions {
   params?: Record<string, string>;
   query?: Record<string, string | number | boolean | undefined>;
   body?: unknown;
   form?: FormData;
-  signal?: AbortSignal;
 }
 
 export function addressOf(name: RouteName, request: AnyRequest = {}): { method: string; path: string } {

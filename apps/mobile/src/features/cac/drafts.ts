@@ -31,7 +31,7 @@ export function keepDraft(key: string, draft: Draft): void {
 }
 
 export function dropDraft(key: string): void {
-  delete saved.drafts[key];
+  saved.drafts[key] = undefined;
 }
 
 /** The store watches whatever it is given, so it shares no object with the form. */

@@ -49,7 +49,7 @@ export function FilingScreen({ route }: ScreenProps<'Filing'>): ReactNode {
 }
 
 async function downloadCertificate(filing: CacFiling): Promise<void> {
-  const file = await api('GET /v1/cac/filings/:id/certificate', { params: { id: filing.id } });
+  const file = await api('GET /v1/cac/filings/:id/certificate', { params: { id: filing.id }, isLarge: true });
   await shareFile(file, certificateFileName(filing, file.type));
 }
 

@@ -3,7 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { Button, FormError, Notice, ProgressBar, Row, Screen, Stack, Text } from '../../ui';
 import type { Typed } from './drafts';
 import { FilingSummary } from './filing-summary';
-import { BusinessStep, NamesStep, PeopleStep } from './steps';
+import { PeopleStep } from './people-step';
+import { BusinessStep, NamesStep } from './steps';
 import { STEP, type SteppedForm } from './use-filing-form';
 
 interface SteppedScreenProps {

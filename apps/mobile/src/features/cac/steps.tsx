@@ -1,28 +1,15 @@
 import {
   CAC_KINDS,
   CAC_KIND_WORDS,
-  CAC_LIMITS,
   type CacKind,
   businessNameWarnings,
   cacTerms,
   formatNairaShort,
 } from '@naira/rules';
-import Plus from 'lucide-react-native/icons/plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { useConfig } from '../../api';
-import {
-  Button,
-  Notice,
-  PhotoField,
-  Section,
-  Segmented,
-  Stack,
-  Text,
-  TextField,
-  useConfirm,
-  useSettled,
-} from '../../ui';
-import { NOBODY } from './drafts';
+import { Notice, Segmented, Stack, TextField, useSettled } from '../../ui';
 import type { FilingForm } from './use-filing-form';
 
 const KINDS = CAC_KINDS.map((value) => ({ value, label: CAC_KIND_WORDS[value].label }));
@@ -70,7 +57,7 @@ function NameField({
   return (
     <Stack gap="sm">
       <TextField kind="name" {...words} {...form.field(name)} />
-      {warnings.length > 0 && <Notice tone="pending" message={warnings.join(' ')} />}
+      {warnings.length > 0 && <Notice tone="pending" icon={TriangleAlert} message={warnings.join(' ')} />}
     </Stack>
   );
 }
@@ -91,63 +78,6 @@ export function BusinessStep({ form }: StepProps): ReactNode {
         multiline
         {...form.field('address')}
       />
-    </>
-  );
-}
-
-export function PeopleStep({ form }: StepProps): ReactNode {
-  const confirm = useConfirm();
-  const { kind, persons } = form.values;
-  const { person: role } = CAC_KIND_WORDS[kind];
-
-  async function remove(index: number): Promise<void> {
-    const isBlank = !Object.values(persons[index] ?? NOBODY).some(Boolean);
-    const question = {
-      title: `Remove ${role.toLowerCase()} ${index + 1}?`,
-      message: 'Their name and photos go too.',
-    };
-    if (isBlank || (await confirm({ ...question, action: 'Remove', isDanger: true })))
-      form.set(
-        'persons',
-        persons.filter((_, place) => place !== index),
-      );
-  }
-
-  return (
-    <>
-      <Text color="secondary">
-        For each person, photograph a NIN slip, passport, driver's licence or voter's card, and their
-        signature on white paper.
-      </Text>
-      {persons.map((_, index) => (
-        <Section
-          key={index}
-          title={`${role} ${index + 1}`}
-          action={
-            persons.length > 1 && (
-              <Button
-                label="Remove"
-                spokenLabel={`Remove ${role} ${index + 1}`}
-                variant="plain"
-                isSmall
-                onPress={() => remove(index)}
-              />
-            )
-          }
-        >
-          <TextField kind="name" label="Full name, as on the ID" {...form.field(`persons.${index}.name`)} />
-          <PhotoField label="ID photo" purpose="id_photo" {...form.field(`persons.${index}.idPhotoId`)} />
-          <PhotoField label="Signature" purpose="signature" {...form.field(`persons.${index}.signatureId`)} />
-        </Section>
-      ))}
-      {persons.length < CAC_LIMITS.persons && (
-        <Button
-          label={`Add a ${role.toLowerCase()}`}
-          variant="plain"
-          icon={Plus}
-          onPress={() => form.set('persons', [...persons, { ...NOBODY }])}
-        />
-      )}
     </>
   );
 }

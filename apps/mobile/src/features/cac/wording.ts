@@ -1,5 +1,6 @@
 import type { CacFiling } from '@naira/contract';
 import { type CacStatus, type Day, formatNairaShort } from '@naira/rules';
+import Pencil from 'lucide-react-native/icons/pencil';
 import { type TimelineEntry, type Tone, formatWhen } from '../../ui';
 
 export const FILING_LOOKS: Record<CacStatus, { label: string; tone: Tone }> = {
@@ -13,7 +14,7 @@ export const FILING_LOOKS: Record<CacStatus, { label: string; tone: Tone }> = {
 const STEP_LOOKS: Record<CacStatus, TimelineEntry> = {
   submitted: { title: 'Resubmitted, free' },
   in_review: { title: 'Review started' },
-  query: { title: 'Queried', tone: 'pending' },
+  query: { title: 'Queried', tone: 'pending', icon: Pencil },
   approved: { title: 'Registered with the CAC' },
   rejected: { title: 'Rejected', tone: 'danger' },
 };

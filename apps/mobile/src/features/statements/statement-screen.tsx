@@ -52,7 +52,10 @@ export function StatementScreen({ route }: ScreenProps<'Statement'>): ReactNode 
   const { values } = form;
 
   const download = form.submit(async (query) =>
-    shareFile(await api('GET /v1/statement', { query }), statementFileName(query, query.format)),
+    shareFile(
+      await api('GET /v1/statement', { query, isLarge: true }),
+      statementFileName(query, query.format),
+    ),
   );
   const footer = (
     <>

@@ -3,7 +3,7 @@ import { CHARGE_KINDS, CHARGE_LABELS } from '@naira/rules';
 import type { Entry, TransactionRow } from '../../ledger/schema.ts';
 
 export type DescribedEntry = Pick<Entry, 'kind' | 'source' | 'destination'> &
-  Pick<TransactionRow, 'type' | 'direction' | 'status' | 'counterparty' | 'customerId'>;
+  Pick<TransactionRow, 'type' | 'status' | 'counterparty'>;
 
 /** Each is followed by the other party's name. */
 const LEADS: Record<TransactionType, string> = {
@@ -30,14 +30,7 @@ export function describeEntry(entry: DescribedEntry): string {
   if (kind !== 'amount')
     return oneLine(`${kind === 'interest' ? 'Interest' : CHARGE_LABELS[kind]} · ${payment}`);
 
-  const account = [
-    counterparty.bankName,
-    counterparty.productName,
-    counterparty.accountNumber,
-    entry.customerId,
-  ]
-    .filter(Boolean)
-    .join(' ');
+  const account = [counterparty.bankName, counterparty.accountNumber].filter(Boolean).join(' ');
   return oneLine([payment, account, entry.status === 'pending' && 'Pending'].filter(Boolean).join(' · '));
 }
 

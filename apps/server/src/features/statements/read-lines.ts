@@ -65,7 +65,7 @@ async function entriesAfter(
 ): Promise<EntryRow[]> {
   const { rows } = await sql<EntryRow>`
     select e.id entry_id, e.kind, e.source, e.destination, e.amount_kobo, e.created_at,
-      t.id, t.type, t.direction, t.status, t.counterparty, t.customer_id, t.narration, t.reference, t.provider_reference
+      t.id, t.type, t.status, t.counterparty, t.narration, t.reference, t.provider_reference
     from (
       select * from entries
       where user_id = ${userId} and (created_at, id) > (${last.createdAt}, ${last.entryId}) and created_at < ${end}
