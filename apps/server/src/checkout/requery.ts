@@ -13,16 +13,15 @@ export const requeryPayments: Job<Context> = {
   dueSince: (context) => earliestDue(context, CLAIM),
   async run(context) {
     const payments = await claimDue(context, CLAIM);
-    await Promise.all(
-      payments.map((payment) =>
-        checkWithProvider(context, payment).catch((err: unknown) =>
-          context.log.error(
-            { err, transactionId: payment.id },
-            'A re-query failed, and runs again when its lease ends',
-          ),
+    const work = payments.map((payment) =>
+      checkWithProvider(context, payment).catch((err: unknown) =>
+        context.log.error(
+          { err, transactionId: payment.id },
+          'A re-query failed, and runs again when its lease ends',
         ),
       ),
     );
+    await context.dueWork.waitBriefly(requeryPayments.name, Promise.all(work));
     return payments.length;
   },
 };

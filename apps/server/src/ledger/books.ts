@@ -92,7 +92,7 @@ export function openBooks(work: Work, lockedWallets: LockedWallet[]): Books {
   function countAsSent(transfer: TransactionRow, byKobo: Kobo): void {
     const row = wallet(transfer.userId);
     row.sentKobo = addKobo(sentOnDay(row, today), byKobo);
-    row.sentOn = today;
+    if (row.sentOn === null || row.sentOn < today) row.sentOn = today;
     work.atCommit.update('wallets', WALLET_UPDATE, row);
   }
 
@@ -120,7 +120,12 @@ export function openBooks(work: Work, lockedWallets: LockedWallet[]): Books {
     amend(transaction, changes) {
       if (changes.status) concluded.add(transaction);
       const isGivenBack = changes.status === 'failed' || changes.status === 'reversed';
-      if (isGivenBack && transaction.type === 'transfer' && lagosDay(transaction.createdAt) === today) {
+      if (
+        isGivenBack &&
+        transaction.type === 'transfer' &&
+        lagosDay(transaction.createdAt) === today &&
+        wallet(transaction.userId).sentOn === today
+      ) {
         countAsSent(transaction, kobo(-transaction.amountKobo));
       }
       Object.assign(transaction, changes);
@@ -146,8 +151,9 @@ export function openBooks(work: Work, lockedWallets: LockedWallet[]): Books {
   return Object.assign(ledger, work, { now });
 }
 
+/** Around midnight another node's clock may already be in the next day, and its count stands. */
 export function sentOnDay(wallet: Pick<WalletRow, 'sentKobo' | 'sentOn'>, day: Day): Kobo {
-  return wallet.sentOn === day ? wallet.sentKobo : ZERO_KOBO;
+  return wallet.sentOn !== null && wallet.sentOn >= day ? wallet.sentKobo : ZERO_KOBO;
 }
 
 function fail(message: string): never {

@@ -1,19 +1,18 @@
 import { MINUTE_MS, SECOND_MS, later } from '@naira/rules';
 import { sql } from 'kysely';
-import pLimit from 'p-limit';
 import { type Context, oncePerContext } from '../platform/context.ts';
 import { claimDue, earliestDue } from '../platform/database/claim-due.ts';
 import { anyOf } from '../platform/database/tables.ts';
 import type { Job } from '../platform/due-work.ts';
 import { transact } from '../platform/work.ts';
-
+import { sendInTurn } from './channel-lanes.ts';
 import { type Contact, messagesFor } from './outbox-messages.ts';
 import { type StaffQueue, queueChanged } from './queues.ts';
 import type { OutboxRow } from './schema.ts';
 
 const RETRY_DELAYS_MS = [5 * SECOND_MS, 30 * SECOND_MS, 2 * MINUTE_MS];
 const CLAIM = { table: 'outbox', column: 'nextAttemptAt', most: 1000, leaseMs: 5 * MINUTE_MS } as const;
-const SENDS_AT_ONCE = 40;
+const REQUEUE_DELAY_MS = 30 * SECOND_MS;
 const PROGRESS = {
   key: 'id',
   columns: ['channels', 'unsent', 'attempts', 'nextAttemptAt', 'failure'],
@@ -49,17 +48,21 @@ export const sendMessages: Job<Context> = {
     const notices = [...stillLeased, ...(await claimDue(context, CLAIM))];
     if (notices.length === 0) return inHand.length;
 
-    const contacts = await contactsOf(context, notices);
-    const progress = await pLimit(SENDS_AT_ONCE).map(notices, (notice) =>
-      attempt(context, notice, contacts.get(notice.userId ?? '')),
-    );
-    await transact(context, (work) => {
-      progress.forEach((row) => work.atCommit.update('outbox', PROGRESS, row));
-      if (progress.some((row) => row.failure)) queueChanged(work, failedMessagesQueue.name);
-    });
+    await context.dueWork.waitBriefly(SEND_MESSAGES, sendAll(context, notices));
     return notices.length;
   },
 };
+
+async function sendAll(context: Context, notices: OutboxRow[]): Promise<void> {
+  const contacts = await contactsOf(context, notices);
+  const progress = await Promise.all(
+    notices.map((notice) => attempt(context, notice, contacts.get(notice.userId ?? ''))),
+  );
+  await transact(context, (work) => {
+    progress.forEach((row) => work.atCommit.update('outbox', PROGRESS, row));
+    if (progress.some((row) => row.failure)) queueChanged(work, failedMessagesQueue.name);
+  });
+}
 
 async function contactsOf({ db }: Context, notices: OutboxRow[]): Promise<Map<string, Contact>> {
   const userIds = notices.flatMap((notice) => notice.userId ?? []);
@@ -82,25 +85,33 @@ async function attempt(
   notice: OutboxRow,
   contact: Contact | undefined,
 ): Promise<Partial<OutboxRow>> {
-  const unsent: OutboxRow['unsent'] = [];
-  let failure: string | null = null;
-  for (const message of messagesFor(context, notice, notice.unsent, contact)) {
-    try {
-      await context.providers.notifier.send(message);
-    } catch (error) {
-      if (!unsent.includes(message.channel)) unsent.push(message.channel);
-      failure = error instanceof Error ? error.message : String(error);
-      // A provider's complaint may quote the message, and staff and the log both read it.
-      if (notice.isSecret) failure = failure.replace(/\S*\d\S*/g, '•••');
-    }
-  }
+  const messages = messagesFor(context, notice, notice.unsent, contact);
+  const results = await Promise.allSettled(messages.map((message) => sendInTurn(context, message)));
+  const isSent = results.map((result) => result.status === 'fulfilled' && result.value);
+  const missed = messages.filter((_, index) => !isSent[index]);
+  const unsent = [...new Set(missed.map(({ channel }) => channel))];
+  const rejection = results.findLast((result) => result.status === 'rejected');
 
   // The record must not claim a push that had no phone to go to.
   const channels = notice.channels.filter((channel) => channel !== 'push' || contact?.pushTokens?.length);
   const progress = { id: notice.id, channels, unsent, attempts: notice.attempts + 1 };
   const delayMs = RETRY_DELAYS_MS[notice.attempts];
   if (unsent.length === 0) return progress;
+  // Waiting in vain for a turn uses up no attempt.
+  if (!rejection)
+    return {
+      ...progress,
+      attempts: notice.attempts,
+      nextAttemptAt: later(context.clock.now(), REQUEUE_DELAY_MS),
+    };
   if (delayMs !== undefined) return { ...progress, nextAttemptAt: later(context.clock.now(), delayMs) };
+  const failure = describeFailure(notice, rejection.reason);
   context.log.error({ noticeId: notice.id, channels: unsent, failure }, 'A message could not be sent');
   return { ...progress, failure };
+}
+
+function describeFailure(notice: OutboxRow, error: unknown): string {
+  const text = error instanceof Error ? error.message : String(error);
+  // A provider's complaint may quote the message, and staff and the log both read it.
+  return notice.isSecret ? text.replace(/\S*\d\S*/g, '•••') : text;
 }

@@ -18,6 +18,11 @@ export interface DueWorkRunner {
   start(): void;
   /** Runs a job now rather than after its pause. */
   wake(name: string): void;
+  /**
+   * For a job's claimed rows that wait on a provider or a wallet. After a second the job goes on to the rows
+   * behind them, while `drain` and `stop` still wait for these.
+   */
+  waitBriefly(name: string, work: Promise<unknown>): Promise<void>;
   /** Resolves once nothing is due, work caused by other work included. */
   drain(): Promise<void>;
   /** Finishes the runs in hand and those already asked for, such as sending a code that was just made. */
@@ -25,6 +30,9 @@ export interface DueWorkRunner {
 }
 
 const DEFAULT_IDLE_MS = 1000;
+const BRIEF_WAIT_MS = 1000;
+/** For each job. Providers time out first, so only a stalled database meets it. */
+const MOST_STRAGGLERS = 60;
 
 interface Worker<Context> {
   job: Job<Context>;
@@ -40,6 +48,9 @@ export function createDueWorkRunner<Context>(
   log: Logger,
 ): DueWorkRunner {
   const workers = jobs.map((job): Worker<Context> => ({ job, lastRun: Promise.resolve(), isWoken: false }));
+  const stragglers = new Map(jobs.map(({ name }) => [name, new Set<Promise<unknown>>()]));
+  const finishStragglers = (): Promise<unknown> =>
+    Promise.all([...stragglers.values()].flatMap((own) => [...own]));
   let state: 'new' | 'running' | 'stopping' | 'stopped' = 'new';
 
   function runOnce(worker: Worker<Context>): Promise<number> {
@@ -74,11 +85,27 @@ export function createDueWorkRunner<Context>(
       workers.forEach(wake);
     },
     wake: (name) => workers.filter((worker) => worker.job.name === name).forEach(wake),
+    async waitBriefly(name, work) {
+      const own = stragglers.get(name) ?? new Set();
+      const ending: Promise<unknown> = work
+        .catch((err: unknown) => log.error({ err, job: name }, 'Due work failed and will be tried again'))
+        .finally(() => own.delete(ending));
+      own.add(ending);
+      await Promise.race(
+        own.size < MOST_STRAGGLERS ? [ending, sleep(BRIEF_WAIT_MS, null, { ref: false })] : own,
+      );
+    },
     async drain() {
       // A background run may have taken the rows that a quiet pass missed, and caused more work.
       for (let quietPasses = 0; quietPasses < 2;) {
         let handled = 0;
-        for (const worker of workers) handled += await runOnce(worker);
+        for (const worker of workers) {
+          handled += await runOnce(worker).catch((cause: unknown) => {
+            // A Refusal would tell whoever moved the clock that nothing had changed.
+            throw new Error(`The job "${worker.job.name}" failed`, { cause });
+          });
+        }
+        await finishStragglers();
         quietPasses = handled === 0 ? quietPasses + 1 : 0;
       }
     },
@@ -87,6 +114,7 @@ export function createDueWorkRunner<Context>(
       await Promise.allSettled(workers.filter((worker) => worker.isWoken).map(runOnce));
       state = 'stopped';
       await Promise.all(workers.map((worker) => worker.lastRun));
+      await finishStragglers();
     },
   };
 }

@@ -15,13 +15,12 @@ export const checkLoans: Job<Context> = {
   dueSince: (context) => earliestDue(context, CLAIM),
   async run(context) {
     const due = await claimDue(context, CLAIM);
-    await Promise.all(
-      [...new Set(due.map((loan) => loan.userId))].map((userId) =>
-        checkBorrower(context, userId).catch((err: unknown) =>
-          context.log.error({ err, userId }, 'A loan check failed, and runs again when its lease ends'),
-        ),
+    const work = [...new Set(due.map((loan) => loan.userId))].map((userId) =>
+      checkBorrower(context, userId).catch((err: unknown) =>
+        context.log.error({ err, userId }, 'A loan check failed, and runs again when its lease ends'),
       ),
     );
+    await context.dueWork.waitBriefly(checkLoans.name, Promise.all(work));
     return due.length;
   },
 };

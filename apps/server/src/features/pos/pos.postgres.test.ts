@@ -1,5 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@naira/rules';
 import { expect, test } from 'vitest';
+import { withBooks } from '../../ledger/locking.ts';
 import { fileForm, linkTerminal, requestTerminal } from '../../testing/pos-driver.ts';
 import { useTestServer } from '../../testing/test-server.ts';
 import { settleTerminals } from './settle.ts';
@@ -32,5 +34,20 @@ test('a file uploaded and settled several times at once pays once', async () => 
   await server.context.clock.advance(DAY_MS);
   await Promise.all([1, 2, 3, 4, 5, 6].map(() => settleTerminals.run(server.context)));
   await server.advance(0);
+  expect(await owner.balance()).toBe(99_500);
+});
+
+test('the clock waits for a settlement whose wallet is held', async () => {
+  const [staff, owner] = [await server.staff(), await server.customer()];
+  const { terminalId } = await linkTerminal(owner, staff);
+  const form = fileForm(`TID,Date,Gross,Charges\n${terminalId},2027-01-05,1000,5`);
+  await staff.api('POST /ops/v1/pos/settlement-files', { form });
+
+  const { advancing } = await withBooks(server.context, [owner.id], async () => {
+    const advancing = server.advance(DAY_MS);
+    await Promise.race([advancing, sleep(2000)]);
+    return { advancing };
+  });
+  await advancing;
   expect(await owner.balance()).toBe(99_500);
 });

@@ -2,7 +2,7 @@ import { formatDay, formatNaira, openTradingDay, settlementTimeFor } from '@nair
 import { sql } from 'kysely';
 import { holdInSuspense } from '../../checkout/deposits/suspense.ts';
 import type { Books } from '../../ledger/books.ts';
-import { withFreeWallets } from '../../ledger/locking.ts';
+import { withBooks, withFreeWallets } from '../../ledger/locking.ts';
 import { creditWallet } from '../../ledger/movements.ts';
 import type { Context } from '../../platform/context.ts';
 import { earliestDue } from '../../platform/database/claim-due.ts';
@@ -62,7 +62,7 @@ async function payDueRows(context: Context, importId: string): Promise<number> {
   const ownerOf = new Map(due.map(({ id, userId }) => [id, userId]));
   const owners = [...ownerOf.values()];
 
-  return withFreeWallets(context, owners, async (books) => {
+  async function pay(books: Books): Promise<number> {
     // The file's lock keeps out other nodes, and a voiding.
     const file = await books.db
       .selectFrom('posImports')
@@ -102,7 +102,11 @@ async function payDueRows(context: Context, importId: string): Promise<number> {
     }
     posChanged(books, owners);
     return rows.length;
-  });
+  }
+
+  const paid = await withFreeWallets(context, owners, pay);
+  // With every wallet busy, wait for one, so that the sandbox clock does not pass over rows that are due.
+  return paid === 0 && owners[0] ? withBooks(context, [owners[0]], pay) : paid;
 }
 
 function credit(books: Books, row: SettlementRow, userId: string): string | null {

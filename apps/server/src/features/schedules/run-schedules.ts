@@ -20,13 +20,12 @@ export const runSchedules: Job<Context> = {
   dueSince: (context) => earliestDue(context, DUE),
   async run(context) {
     const due = await claimDue(context, { ...DUE, most: 32, leaseMs: 5 * MINUTE_MS });
-    await Promise.all(
-      due.map((schedule) =>
-        runSchedule(context, schedule).catch((err: unknown) =>
-          context.log.error({ err, scheduleId: schedule.id }, 'A schedule failed and will be tried again'),
-        ),
+    const work = due.map((schedule) =>
+      runSchedule(context, schedule).catch((err: unknown) =>
+        context.log.error({ err, scheduleId: schedule.id }, 'A schedule failed and will be tried again'),
       ),
     );
+    await context.dueWork.waitBriefly(runSchedules.name, Promise.all(work));
     return due.length;
   },
 };
