@@ -31,7 +31,7 @@ import { Categories } from './categories';
 
 type Direction = 'in' | 'out';
 const FLOW_NAMES = { out: 'Money out', in: 'Money in' };
-const FLOWS = (['out', 'in'] as const).map((value) => ({ value, label: FLOW_NAMES[value] }));
+const FLOWS = (['in', 'out'] as const).map((value) => ({ value, label: FLOW_NAMES[value] }));
 
 export function InsightScreen(): ReactNode {
   const thisMonth = startOfMonth(useToday());

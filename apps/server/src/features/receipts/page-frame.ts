@@ -15,6 +15,7 @@ const MARKS = {
   good: 'M5 12.5l5 5L19 7',
   wait: 'M12 5v7l5 3',
   bad: 'M6 6l12 12M18 6L6 18',
+  aside: 'M6 12h12',
   plain: 'M6 7h12M6 12h12M6 17h7',
 };
 
@@ -35,9 +36,9 @@ main{max-width:480px;margin:auto;padding:16px;display:grid;gap:12px}
 .brand{font-weight:600;color:var(--action);padding:4px}
 header,section,form{border-radius:16px;padding:20px 16px;background:var(--card)}
 header{text-align:center;color:#FFF;padding:28px 20px}
-.good{background:#0B6B48}.bad{background:#B3261E}.plain{background:#124A38}.wait{background:#F4B63F;color:#10201A}
+.good{background:#0B6B48}.bad{background:#B3261E}.aside{background:#4A524E}.plain{background:#124A38}.wait{background:#F4B63F;color:#10201A}
 svg{width:64px;height:64px;padding:12px;border:3px solid;border-radius:50%;fill:none;stroke:currentColor;stroke-width:2.5;stroke-linecap:round;stroke-linejoin:round}
-h1{font-size:1.6rem;line-height:1.2;margin:8px 0}
+h1{font-size:1.6rem;line-height:1.2;margin:8px 0;text-wrap:balance}
 .amount{font-size:2.1rem;font-weight:600;text-align:center;margin-bottom:12px}
 dl div{display:flex;gap:16px;justify-content:space-between;padding:12px 0;border-top:1px solid var(--line)}
 dl div:last-child{padding-bottom:0}

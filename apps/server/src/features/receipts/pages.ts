@@ -1,5 +1,5 @@
 import type { MaskedParty, PublicReceipt, TransactionStatus, TransactionType } from '@naira/contract';
-import { formatCode, formatMoment, formatNaira, inLagos } from '@naira/rules';
+import { MINUTE_MS, formatCode, formatMoment, formatNaira, inLagos } from '@naira/rules';
 import type { FileReply } from '../../platform/http/route.ts';
 import { type Markup, type Verdict, html, page } from './page-frame.ts';
 
@@ -28,7 +28,7 @@ const VERDICTS: Record<TransactionStatus, Verdict> = {
 
 const PAYMENTS: TransactionType[] = ['transfer', 'credit', 'bill'];
 const OWN_MONEY: Verdict = {
-  tone: 'plain',
+  tone: 'aside',
   title: 'Not a payment to anyone',
   advice: 'This receipt is real, but it is only between the customer and us, such as savings or a loan.',
 };
@@ -36,10 +36,11 @@ const OWN_MONEY: Verdict = {
 export function receiptPage(receipt: PublicReceipt, now: Date, isSandbox: boolean): FileReply {
   const { type, status, amountKobo, refundedKobo, createdAt, verificationCode } = receipt;
   const verdict = PAYMENTS.includes(type) ? VERDICTS[status] : OWN_MONEY;
-  const age = inLagos(createdAt).toRelative({ base: inLagos(now) }) ?? '';
+  const isJustNow = now.getTime() - Date.parse(createdAt) < MINUTE_MS;
+  const age = isJustNow ? 'just now' : inLagos(createdAt).toRelative({ base: inLagos(now) });
   return page(
     verdict,
-    html`${isSandbox ? html`<p class="sandbox">Sandbox: this is play money, worth nothing.</p>` : ''}
+    html`${isSandbox ? html`<p class="sandbox">Sandbox: play money only</p>` : ''}
       <section>
         <p class="amount">
           ${verdict.tone === 'bad' ? html`<s>${formatNaira(amountKobo)}</s>` : formatNaira(amountKobo)}
