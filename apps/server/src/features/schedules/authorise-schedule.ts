@@ -1,40 +1,24 @@
-import { type BodyOf, Refusal, type ScheduleRequest, type ScheduleTerms } from '@naira/contract';
-import {
-  type Day,
-  MINUTE_MS,
-  MOST_SCHEDULES,
-  type Timing,
-  describeTiming,
-  formatDay,
-  formatNaira,
-  isSameName,
-  priceChangedMessage,
-  problemWithEnd,
-  problemWithStart,
-  resumeDay,
-} from '@naira/rules';
-import { requireMayPay } from '../../checkout/may-pay.ts';
+import { type BodyOf, Refusal, type ScheduleTerms } from '@naira/contract';
+import { MINUTE_MS, MOST_SCHEDULES } from '@naira/rules';
 import { fingerprintOf } from '../../checkout/pay.ts';
-import type { Payer, PaymentPlan } from '../../checkout/payment.ts';
+import type { PaymentPlan } from '../../checkout/payment.ts';
 import { readCustomer } from '../../identity/customers.ts';
 import { withPin } from '../../identity/pin.ts';
-import { securityAlert } from '../../identity/security-alert.ts';
-import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import { type Db, toJson } from '../../platform/database/tables.ts';
 import type { SignedInCustomer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
-import { OPEN_STATUSES, changeSchedule, readSchedule, schedulesOf, waitingFor } from './rows.ts';
+import { agree, timingOf } from './agreement.ts';
+import { OPEN_STATUSES, changeSchedule, readSchedule, schedulesOf } from './rows.ts';
 import type { ScheduleRow } from './schema.ts';
-import { type Terms, planOrder, rehearse } from './terms.ts';
+import { planOrder, rehearse } from './terms.ts';
 
 /** Each one looks a name up, so it is limited as other look-ups are. */
 const LOOK_UPS = { what: 'schedule requests', most: 120, windowMs: 10 * MINUTE_MS };
 
 type Identity = Pick<ScheduleRow, 'userId' | 'reference' | 'fingerprint'>;
-type Agreement = Omit<Terms, 'charges'> & Timing & ReturnType<typeof waitingFor>;
 
 export async function previewSchedule(
   context: Context,
@@ -105,54 +89,4 @@ async function findEarlier(
   if (earlier && earlier.fingerprint !== fingerprint)
     throw new Refusal('reference_conflict', 'This reference was already used for a different schedule.');
   return earlier;
-}
-
-async function agree(
-  books: Books,
-  payer: Payer,
-  plan: PaymentPlan,
-  request: ScheduleRequest,
-  before?: ScheduleRow,
-): Promise<Agreement> {
-  requireMayPay(books.context, payer);
-  const timing = timingOf(request);
-  const nextOn = firstPaymentDay(timing, books.today, before);
-  const { name, holderName, detail, amountKobo, feeKobo, payeeId } = await rehearse(
-    books,
-    payer,
-    plan,
-    nextOn,
-  );
-
-  const { expectedFeeKobo = feeKobo, expectedName = holderName } = request;
-  if (amountKobo !== request.amountKobo)
-    throw new Refusal('price_changed', priceChangedMessage(amountKobo), { field: 'amountKobo' });
-  if (feeKobo !== expectedFeeKobo)
-    throw new Refusal('fee_changed', `The fee is now ${formatNaira(feeKobo)}. Confirm again.`, { feeKobo });
-  if (holderName && !isSameName(holderName, expectedName ?? ''))
-    throw new Refusal(
-      'conflict',
-      `The name on the account is now ${holderName}. Check it and confirm again.`,
-    );
-
-  const what = `${describeTiming(timing)}: ${formatNaira(amountKobo)} to ${name}, next on ${formatDay(nextOn)}.`;
-  securityAlert(books, payer.id, 'Payment scheduled', `You authorised a schedule. ${what}`, payeeId);
-  return { name, holderName, detail, amountKobo, feeKobo, payeeId, ...timing, ...waitingFor(nextOn) };
-}
-
-function timingOf({ frequency, startOn, endOn = null }: ScheduleRequest): Timing {
-  return { frequency, startOn, endOn: frequency === 'once' ? null : endOn };
-}
-
-function firstPaymentDay(timing: Timing, today: Day, before?: ScheduleRow): Day {
-  const startProblem = timing.startOn !== before?.startOn && problemWithStart(timing.startOn, today);
-  if (startProblem) throw new Refusal('invalid_input', startProblem, { field: 'startOn' });
-  const endProblem = problemWithEnd(timing.endOn, timing.startOn);
-  if (endProblem) throw new Refusal('invalid_input', endProblem, { field: 'endOn' });
-
-  const nextOn = resumeDay(timing, before ?? { nextOn: null, lastDueOn: null }, today);
-  if (nextOn) return nextOn;
-  throw new Refusal('invalid_input', 'No payment is left within these dates. Choose later ones.', {
-    field: 'startOn',
-  });
 }
