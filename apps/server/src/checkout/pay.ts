@@ -1,14 +1,23 @@
 import { hash } from 'node:crypto';
-import { type BodyOf, type PaymentRouteName, Refusal, type Transaction } from '@naira/contract';
+import {
+  type BodyOf,
+  type PaymentRouteName,
+  Refusal,
+  type RefusalCode,
+  type Transaction,
+} from '@naira/contract';
 import { presentTransaction } from '../ledger/present-transaction.ts';
 import type { TransactionRow } from '../ledger/schema.ts';
 import type { Context } from '../platform/context.ts';
 import type { Route, RouteRequest, SignedInCustomer } from '../platform/http/route.ts';
 import { authorise } from './authorise.ts';
+import { countLookUp } from './look-ups.ts';
 import type { Payment, PaymentKind, PaymentPlan } from './payment.ts';
 import { awaitFirstAnswer, sendToProvider } from './send.ts';
 
 const FINGERPRINT_LENGTH = 22;
+/** These are decided without regard to the payee. */
+const UNTELLING: RefusalCode[] = ['unauthenticated', 'reference_conflict'];
 
 /** The one way that a customer's money moves: plan, authorise and debit, then send. Repeating it is safe. */
 export async function pay<Details>(
@@ -23,6 +32,11 @@ export async function pay<Details>(
     reference: payment.reference.toLowerCase(),
     fingerprint: fingerprintOf([kind.name, ...kind.fingerprint(details)]),
     plan: await planOrRefusal(context, kind, payment.userId, details),
+  }).catch(async (error: unknown) => {
+    const isTelling = error instanceof Refusal && !UNTELLING.includes(error.code);
+    if (isTelling && kind.lookUp && payment.authority !== 'standing order')
+      await countLookUp(context, payment.userId, kind.lookUp(details));
+    throw error;
   });
   if (transaction.status !== 'pending') return transaction;
   if (!isRepeat) sendToProvider(context, transaction);

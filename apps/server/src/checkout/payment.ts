@@ -4,6 +4,7 @@ import type { Books } from '../ledger/books.ts';
 import type { NewTransaction } from '../ledger/movements.ts';
 import type { TransactionRow } from '../ledger/schema.ts';
 import type { Context } from '../platform/context.ts';
+import type { LookUp } from './look-ups.ts';
 
 declare module '../platform/context.ts' {
   interface Feature {
@@ -26,6 +27,8 @@ export interface PaymentKind<Details> {
   name: string;
   /** The details that make it the same payment when its reference is seen again. */
   fingerprint(details: Details): unknown[];
+  /** Given if planning finds out whether a payee exists. */
+  lookUp?(details: Details): LookUp;
   /** Runs before any lock is taken, so it may call a provider. It throws a Refusal for bad input. */
   plan(context: Context, userId: string, details: Details): Promise<PaymentPlan> | PaymentPlan;
 }

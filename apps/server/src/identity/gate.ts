@@ -45,7 +45,7 @@ export function createGate(context: Context): Gate {
       const { userId } = await (claims.audience === 'staff'
         ? admitStaff(claims, 'support')
         : admitCustomer(claims, false));
-      return userId ?? STAFF;
+      return { personId: claims.subject, audience: userId ?? STAFF };
     },
   };
 }

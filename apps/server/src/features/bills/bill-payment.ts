@@ -3,6 +3,7 @@ import {
   BETTING_NEEDS_KYC,
   type Config,
   type Kobo,
+  MINUTE_MS,
   billAmountRange,
   billPrice,
   billTitle,
@@ -18,6 +19,9 @@ import type { Books } from '../../ledger/books.ts';
 import { requireWithinBettingLimit } from './betting-limit.ts';
 import { type BillPayee, type OnSale, findBillPayee, findOnSale } from './find-bill.ts';
 
+/** Stops the billers' customers being read out number by number. */
+export const BILLER_LOOK_UPS = { what: 'biller look-ups', most: 120, windowMs: 10 * MINUTE_MS };
+
 interface Purchase extends OnSale {
   payee: BillPayee;
   quantity: number;
@@ -32,6 +36,7 @@ export const billPayment: PaymentKind<BillDetails> = {
     amountKobo,
     quantity,
   ],
+  lookUp: ({ billerCode, customerId }) => ({ limit: BILLER_LOOK_UPS, payee: [billerCode, customerId] }),
   async plan(context, _userId, details) {
     const { quantity = 1 } = details;
     const onSale = await findOnSale(context, details);

@@ -1,15 +1,11 @@
-import { MINUTE_MS } from '@naira/rules';
 import { paymentRoute } from '../../checkout/pay.ts';
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Feature } from '../../platform/context.ts';
 import { route } from '../../platform/http/route.ts';
 import { readBettingLimit, setBettingLimit, storeBettingLimit } from './betting-limit.ts';
-import { billPayment } from './bill-payment.ts';
+import { BILLER_LOOK_UPS, billPayment } from './bill-payment.ts';
 import { findBillPayee, findOnSale, listBillers } from './find-bill.ts';
 import { announceTokens, latestTokens, tokensIndex } from './tokens.ts';
-
-/** Stops the billers' customers being read out number by number. */
-const LOOK_UPS = { what: 'biller look-ups', most: 120, windowMs: 10 * MINUTE_MS };
 
 export const bills: Feature = {
   migrations: { '061-tokens': tokensIndex },
@@ -18,7 +14,7 @@ export const bills: Feature = {
   routes: [
     route('GET /v1/billers', async (context) => ({ items: [...(await listBillers(context))] })),
     route('POST /v1/bills/resolve', async (context, { userId, body }) => {
-      await spendAttempt(context, LOOK_UPS, userId);
+      await spendAttempt(context, BILLER_LOOK_UPS, userId);
       const { name, minKobo } = await findBillPayee(
         context,
         await findOnSale(context, body),

@@ -11,6 +11,7 @@ import {
   objectToTransfer,
 } from '@naira/rules';
 import { findBankAccount } from '../../checkout/bank-account.ts';
+import { ACCOUNT_LOOK_UPS } from '../../checkout/look-ups.ts';
 import { heed } from '../../checkout/may-pay.ts';
 import type { Payer, PaymentDraft, PaymentKind } from '../../checkout/payment.ts';
 import { type Books, sentOnDay } from '../../ledger/books.ts';
@@ -21,6 +22,7 @@ import { openRequest } from './requests.ts';
 export const closingPayment: PaymentKind<ClosingPayoutDetails> = {
   name: 'closing payout',
   fingerprint: ({ account, balanceKobo }) => [account?.bankCode, account?.accountNumber, balanceKobo],
+  lookUp: ({ account }) => ({ limit: ACCOUNT_LOOK_UPS, payee: [account?.bankCode, account?.accountNumber] }),
   async plan(context, _userId, details) {
     const { account } = details;
     const payee = account && (await findBankAccount(context, account.bankCode, account.accountNumber));

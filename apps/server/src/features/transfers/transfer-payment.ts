@@ -1,6 +1,7 @@
 import { type Counterparty, Refusal, type TransferDetails } from '@naira/contract';
 import { WALLET_BANK, formatNaira, objectToTransfer, totalCharges, transferCharges } from '@naira/rules';
 import { findBankAccount } from '../../checkout/bank-account.ts';
+import { ACCOUNT_LOOK_UPS } from '../../checkout/look-ups.ts';
 import { heed } from '../../checkout/may-pay.ts';
 import type { Payer, PaymentDraft, PaymentKind, PaymentPlan } from '../../checkout/payment.ts';
 import { readCustomer } from '../../identity/customers.ts';
@@ -16,6 +17,7 @@ export const transferPayment: PaymentKind<TransferDetails> = {
     amountKobo,
     narration,
   ],
+  lookUp: ({ bankCode, accountNumber }) => ({ limit: ACCOUNT_LOOK_UPS, payee: [bankCode, accountNumber] }),
   async plan(context, userId, details) {
     if (details.bankCode === WALLET_BANK.code) {
       return planWalletTransfer(await findWalletPayee(context.db, userId, details.accountNumber), details);

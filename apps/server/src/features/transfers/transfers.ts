@@ -1,5 +1,6 @@
-import { MINUTE_MS, WALLET_BANK } from '@naira/rules';
+import { WALLET_BANK } from '@naira/rules';
 import { findBankAccount } from '../../checkout/bank-account.ts';
+import { ACCOUNT_LOOK_UPS } from '../../checkout/look-ups.ts';
 import { paymentRoute } from '../../checkout/pay.ts';
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Feature } from '../../platform/context.ts';
@@ -8,9 +9,6 @@ import { askProvider } from '../../providers/providers.ts';
 import { transferPayment } from './transfer-payment.ts';
 import { findWalletPayee } from './wallet-payee.ts';
 
-/** Stops the directory of names being read out number by number. */
-const LOOK_UPS = { what: 'account look-ups', most: 120, windowMs: 10 * MINUTE_MS };
-
 export const transfers: Feature = {
   payments: [transferPayment],
   routes: [
@@ -18,7 +16,7 @@ export const transfers: Feature = {
       items: [...(await askProvider(context, 'list the banks', (payments) => payments.listBanks()))],
     })),
     route('POST /v1/accounts/resolve', async (context, { userId, body }) => {
-      await spendAttempt(context, LOOK_UPS, userId);
+      await spendAttempt(context, ACCOUNT_LOOK_UPS, userId);
       if (body.bankCode === WALLET_BANK.code) {
         const { counterparty, isVerified } = await findWalletPayee(context.db, userId, body.accountNumber);
         return { accountName: counterparty.name, isVerified };

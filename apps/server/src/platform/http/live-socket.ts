@@ -9,12 +9,15 @@ import {
 } from '@naira/contract';
 import type { FastifyInstance } from 'fastify';
 import { ALL_TOPICS, EVERYONE, type Live } from '../live.ts';
-import type { Gate } from './gate.ts';
+import type { Gate, Listener } from './gate.ts';
+import { socketCrowd } from './socket-crowd.ts';
 
 /** Publish this topic to an audience when one of its sign-ins ends, to close that sign-in's sockets. */
 export const SIGN_INS_TOPIC = 'sign-ins';
 
 const LARGEST_MESSAGE_BYTES = 4096;
+const MOST_SOCKETS_OF_ONE_PERSON = 20;
+const MOST_SOCKETS_NOT_ADMITTED = 1000;
 const GREETING_WAIT_MS = 10_000;
 const COALESCE_MS = 100;
 const TRY_AGAIN_LATER = 1013;
@@ -22,14 +25,28 @@ const POLICY_VIOLATION = 1008;
 
 export async function serveLiveSocket(server: FastifyInstance, live: Live, gate: Gate): Promise<void> {
   await server.register(websocket, { options: { maxPayload: LARGEST_MESSAGE_BYTES } });
+  const waiting = socketCrowd(MOST_SOCKETS_NOT_ADMITTED);
+  const admitted = socketCrowd(MOST_SOCKETS_OF_ONE_PERSON);
 
   server.get(LIVE_PATH, { websocket: true }, (socket) => {
+    const stopWaiting = waiting.join('', socket);
     const impatience = setTimeout(() => socket.close(LIVE_UNAUTHENTICATED), GREETING_WAIT_MS);
     socket.once('close', () => clearTimeout(impatience));
     socket.once('message', (message: Buffer) => {
       clearTimeout(impatience);
       socket.on('message', () => socket.close(POLICY_VIOLATION, 'Only a greeting is expected'));
-      void relay(socket, live, () => gate.admitListener(tokenIn(message)));
+      const admit = (): Promise<Listener | void> =>
+        gate
+          .admitListener(tokenIn(message))
+          .catch((error: unknown) =>
+            socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : TRY_AGAIN_LATER),
+          );
+      void admit().then((listener) => {
+        if (!listener || socket.readyState !== socket.OPEN) return;
+        stopWaiting();
+        admitted.join(listener.personId, socket);
+        relay(socket, live, listener.audience, admit);
+      });
     });
   });
 }
@@ -42,20 +59,11 @@ function tokenIn(message: Buffer): string {
   }
 }
 
-async function relay(socket: WebSocket, live: Live, admit: () => Promise<string>): Promise<void> {
+function relay(socket: WebSocket, live: Live, audience: string, admitAgain: () => Promise<unknown>): void {
   const send = (event: LiveEvent): void => socket.send(JSON.stringify(event));
-  const admitOrClose = (): Promise<string | undefined> =>
-    admit().catch(
-      (error: unknown) =>
-        void socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : TRY_AGAIN_LATER),
-    );
-
-  const audience = await admitOrClose();
-  if (!audience || socket.readyState !== socket.OPEN) return;
-
   const sendChanged = coalesced((topics) => send({ type: 'changed', topics }));
   function onTopics(topics: readonly string[]): void {
-    if (topics.includes(SIGN_INS_TOPIC) || topics.includes(ALL_TOPICS)) void admitOrClose();
+    if (topics.includes(SIGN_INS_TOPIC) || topics.includes(ALL_TOPICS)) void admitAgain();
     if (topics.includes(ALL_TOPICS)) send({ type: 'ready' });
     else sendChanged(topics);
   }

@@ -4,8 +4,8 @@ import Type from 'typebox';
 import type { Context } from '../context.ts';
 import { RefusalBody } from './errors.ts';
 import type { Caller, Gate } from './gate.ts';
-import type { FileReply, Route } from './route.ts';
-import { readUpload } from './upload.ts';
+import type { FileReply, Route, UploadedFile } from './route.ts';
+import { withUpload } from './upload.ts';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -32,16 +32,18 @@ export function mountRoute(server: FastifyInstance, context: Context, gate: Gate
       request.caller = await gate.admit(spec.access, request.headers, options);
     },
     async handler(request, reply) {
-      const result = await route.handle(context, {
-        params: lowerCaseIds(request.params as Record<string, string>),
-        query: request.query,
-        body: request.body,
-        headers: request.headers,
-        address: request.ip,
-        rawBody: request.rawBody ?? NO_BODY,
-        file: spec.upload && (await readUpload(request, spec.upload.maxBytes)),
-        ...request.caller,
-      } as never);
+      const handle = (file?: UploadedFile): unknown =>
+        route.handle(context, {
+          params: lowerCaseIds(request.params as Record<string, string>),
+          query: request.query,
+          body: request.body,
+          headers: request.headers,
+          address: request.ip,
+          rawBody: request.rawBody ?? NO_BODY,
+          file,
+          ...request.caller,
+        } as never);
+      const result = await (spec.upload ? withUpload(request, spec.upload.maxBytes, handle) : handle());
       return answersWithFile(spec) ? sendFile(reply, result as FileReply) : result;
     },
   });

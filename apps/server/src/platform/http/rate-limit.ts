@@ -1,8 +1,9 @@
 import rateLimit from '@fastify/rate-limit';
 import { Refusal } from '@naira/contract';
 import { MINUTE_MS } from '@naira/rules';
-import type { FastifyInstance, FastifyRequest } from 'fastify';
+import type { FastifyInstance } from 'fastify';
 import { isLoopbackAddress } from '../attempts.ts';
+import { personOf } from './gate.ts';
 
 const PER_PERSON = 1200;
 /** Generous, because a Nigerian carrier puts many customers behind one address. */
@@ -20,15 +21,11 @@ export async function limitRates(server: FastifyInstance): Promise<void> {
     hook: 'preParsing',
     timeWindow: MINUTE_MS,
     cache: 50_000,
-    keyGenerator: (request) => personOf(request) ?? request.ip,
-    max: (request) => (personOf(request) ? PER_PERSON : PER_ADDRESS),
-    allowList: (request) => !personOf(request) && isLoopbackAddress(request.ip),
+    keyGenerator: (request) => personOf(request.caller) ?? request.ip,
+    max: (request) => (personOf(request.caller) ? PER_PERSON : PER_ADDRESS),
+    allowList: (request) => !personOf(request.caller) && isLoopbackAddress(request.ip),
     addHeadersOnExceeding: NO_COUNT_HEADERS,
     errorResponseBuilder: () =>
       new Refusal('rate_limited', 'Too many requests. Wait a minute and try again.'),
   });
-}
-
-function personOf({ caller }: FastifyRequest): string | undefined {
-  return caller?.userId ?? caller?.staff?.id;
 }
