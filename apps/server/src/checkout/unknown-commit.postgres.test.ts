@@ -10,7 +10,7 @@ import { refusalOf, startTestServer, useTestServer } from '../testing/test-serve
 
 const server = useTestServer();
 
-/** Hangs up on whoever sends a commit, and passes the commit on only later. */
+/** Hangs up on whoever commits a write, and passes the commit on only later. */
 async function commitsCutOff(databaseUrl: string) {
   const url = new URL(databaseUrl);
   const [host, port] = [url.hostname, Number(url.port)];
@@ -20,8 +20,10 @@ async function commitsCutOff(databaseUrl: string) {
     const postgres = connect(port, host).on('error', () => undefined);
     postgres.on('data', (bytes) => node.destroyed || node.write(bytes));
     node.on('error', () => undefined).on('end', () => postgres.end());
+    let hasWritten = false;
     node.on('data', (bytes) => {
-      if (!isCutting || !bytes.includes('commit\0')) return void postgres.write(bytes);
+      hasWritten ||= isCutting && bytes.includes('json_populate_recordset');
+      if (!hasWritten || !bytes.includes('commit\0')) return void postgres.write(bytes);
       node.destroy();
       held.push(() => postgres.end(bytes));
     });
