@@ -1,3 +1,4 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { type Kobo, addKobo, inLagos, subtractKobo } from '@naira/rules';
 import { sql } from 'kysely';
 import { shownReference } from '../../ledger/present-transaction.ts';
@@ -33,27 +34,33 @@ interface EntryRow extends DescribedEntry, Readonly<Parameters<typeof shownRefer
   narration: string;
 }
 
-/** Small enough that turning one batch into text holds up no payment. */
-const BATCH_SIZE = 250;
+const ENTRIES_PER_QUERY = 250;
+/** Payments share this thread, and get a turn after every batch. */
+const LINES_PER_BATCH = 8;
 
-/** Each batch is its own short query, made only when the reader wants more. */
+/** Each query is short and stands alone, and is made only when the reader wants more. */
 export async function* readLines(db: Db, span: Span, openingKobo: Kobo): AsyncGenerator<StatementLine[]> {
   let balanceKobo = openingKobo;
+  function nextLine(entry: EntryRow): StatementLine {
+    const direction = entry.destination === 'wallet' ? 'in' : 'out';
+    balanceKobo = (direction === 'in' ? addKobo : subtractKobo)(balanceKobo, entry.amountKobo);
+    return {
+      at: inLagos(entry.createdAt),
+      description: describeEntry(entry),
+      narration: entry.kind === 'amount' ? oneLine(entry.narration) : '',
+      reference: oneLine(shownReference(entry)),
+      direction,
+      amountKobo: entry.amountKobo,
+      balanceKobo,
+    };
+  }
+
   let entries = await entriesAfter(db, span, { createdAt: span.start, entryId: 0 });
   for (let last = entries.at(-1); last; last = entries.at(-1)) {
-    yield entries.map((entry) => {
-      const direction = entry.destination === 'wallet' ? 'in' : 'out';
-      balanceKobo = (direction === 'in' ? addKobo : subtractKobo)(balanceKobo, entry.amountKobo);
-      return {
-        at: inLagos(entry.createdAt),
-        description: describeEntry(entry),
-        narration: entry.kind === 'amount' ? oneLine(entry.narration) : '',
-        reference: oneLine(shownReference(entry)),
-        direction,
-        amountKobo: entry.amountKobo,
-        balanceKobo,
-      };
-    });
+    while (entries.length > 0) {
+      yield entries.splice(0, LINES_PER_BATCH).map(nextLine);
+      await letOthersRun();
+    }
     entries = await entriesAfter(db, span, last);
   }
 }
@@ -70,7 +77,7 @@ async function entriesAfter(
       select * from entries
       where user_id = ${userId} and (created_at, id) > (${last.createdAt}, ${last.entryId}) and created_at < ${end}
         and id <= ${lastEntryId} and 'wallet' in (source, destination)
-      order by created_at, id limit ${BATCH_SIZE}
+      order by created_at, id limit ${ENTRIES_PER_QUERY}
     ) e
     join transactions t on t.id = e.transaction_id
     order by e.created_at, e.id`.execute(db);

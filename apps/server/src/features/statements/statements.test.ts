@@ -129,6 +129,13 @@ test('the PDF prints ₦ and Yoruba, Igbo and Hausa letters', async () => {
   expect(page).toContain('Ọláolúwa Ṅkem Ɗanjuma ƙasa □');
   expect(page.replace(/\s/g, '')).toContain('Adéṣọ̀lá');
   expect(page).toContain('₦93,980.00');
+
+  // The font is shared between statements, and a glyph first met as part of ž must still copy as z.
+  for (const narration of ['žĵŵ', 'zjw']) {
+    const another = await owner();
+    await another.transfer({ narration });
+    expect((await pdfPages(another)).join()).toContain(narration);
+  }
 });
 
 test('a long statement has every line once, and leaves out what lands while it is read', async () => {
@@ -144,7 +151,7 @@ test('a long statement has every line once, and leaves out what lands while it i
   const lines = [];
   for await (const batch of statement.batches) {
     lines.push(...batch);
-    await customer.transfer();
+    if (lines.length === batch.length) await customer.transfer();
   }
   expect(lines).toHaveLength(701);
   expect([lines.at(-1)?.balanceKobo, statement.closingKobo]).toEqual([9_999_300, 9_999_300]);

@@ -41,16 +41,17 @@ export function penFor(doc: PDFKit.PDFDocument): Pen {
     doc,
     write(text, x, y, { size, color = 'text', isBold, isRightAligned, maxWidth = Infinity }) {
       const face = isBold ? bold : regular;
-      const width = face.width(text, size);
+      const shaped = face.shape(text);
+      const width = shaped.width * size;
       const scale = Math.min(1, maxWidth / width);
       doc.fillColor(COLORS[color]);
-      face.draw(text, size * scale, isRightAligned ? x - width * scale : x, y);
+      face.draw(shaped, size * scale, isRightAligned ? x - width * scale : x, y);
     },
     wrap(text, width, size) {
       const lines: string[] = [];
       let usedWidth = Infinity;
       for (const word of text.match(WORD) ?? []) {
-        const wordWidth = regular.width(word, size);
+        const wordWidth = regular.shape(word).width * size;
         const fits = usedWidth + wordWidth <= width;
         lines.push(fits ? `${lines.pop()}${word}` : word);
         usedWidth = fits ? usedWidth + wordWidth : wordWidth;

@@ -1,4 +1,3 @@
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import type { Statement } from '../read-statement.ts';
 import { drawFooter, drawHeading, periodOf } from './heading.ts';
 import { PAGE, type Pen, penFor } from './pen.ts';
@@ -38,7 +37,6 @@ export async function* statementPdf(statement: Statement): AsyncGenerator<Uint8A
       top = TOP_OF_LATER_PAGES;
       place(header);
       yield doc.read() as Buffer;
-      await letOthersRun();
     }
     place(row);
   }
