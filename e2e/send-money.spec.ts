@@ -107,6 +107,15 @@ test('a low balance stops at the form, and Back asks before losing it', async ({
   await expect(page.getByTestId('balance')).toBeVisible();
 });
 
+test('a name does not outlive a change of bank', async ({ page, server }) => {
+  await openApp(page, await server.customer(FUNDED));
+  await fillTransfer(page, '3000');
+  await pick(page, 'Bank', 'Naira Wallet');
+  await expect(page.getByText('IBRAHIM MUSA DANJUMA')).toBeHidden();
+  await expect(page.getByText('No Naira Wallet customer has that number.')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue' })).toBeDisabled();
+});
+
 test('a late name for an earlier number is never shown', async ({ page, server }) => {
   await openApp(page, await server.customer(FUNDED));
   await fillTransfer(page, '3000');

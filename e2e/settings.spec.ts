@@ -1,7 +1,7 @@
 import { naira } from '@naira/rules';
 import { signIn } from '../apps/server/src/testing/sign-up.ts';
 import { enterPin, openApp, press, unlockApp } from './support/app.ts';
-import { openConsole } from './support/console.ts';
+import { decide, openConsole } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   PASSWORD,
@@ -151,10 +151,14 @@ test('with the number lost, staff review a selfie and restore access', async ({ 
   await office.goto('/console/cases');
   await office.getByRole('link', { name: 'Account recovery' }).click();
   await expect(office.getByRole('img', { name: 'Selfie sent now' })).toBeVisible();
-  await press(office, 'Restore access');
-  await office.getByLabel('Reason').fill('The same person.');
-  await office.getByRole('dialog').getByRole('button', { name: 'Restore access' }).click();
-  await expect(office.getByText('Access restored')).toBeVisible();
+  await decide(office, 'Restore access', 'The same person.');
+
+  const colleague = await openConsole(browser, server);
+  await colleague.goto(office.url());
+  await expect(colleague.getByRole('img', { name: 'Selfie sent now' })).toBeVisible();
+  await colleague.getByRole('link', { name: 'Open the request' }).click();
+  await decide(colleague, 'Approve', 'Compared both selfies.');
+  await expect(office.getByText('Approved: The same person.')).toBeVisible();
 
   await page.reload();
   await signInWithPassword(page, phone, NEW_PASSWORD);

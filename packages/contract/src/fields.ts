@@ -35,7 +35,7 @@ export const LagosDay = Type.Unsafe<Day>({
   type: 'string',
   format: 'date',
   pattern: '^(19|2\\d)',
-  description: 'a real date, written YYYY-MM-DD',
+  description: 'a real date from 1900 to 2999, written YYYY-MM-DD',
 });
 export const Pin = Type.String({ pattern: `^[0-9]{${PIN_LENGTH}}$`, description: `${PIN_LENGTH} digits` });
 
@@ -59,7 +59,7 @@ export { LARGEST_PAGE };
 export const pageFields = {
   cursor: Type.Optional(Id),
   limit: Type.Optional(
-    Type.Integer({ minimum: 1, maximum: LARGEST_PAGE, description: `from 1 to ${LARGEST_PAGE}` }),
+    Type.Integer({ minimum: 1, description: `at least 1; a page holds up to ${LARGEST_PAGE}` }),
   ),
 };
 

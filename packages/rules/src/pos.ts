@@ -22,7 +22,7 @@ export function parseTerminalId(text: string): string | undefined {
 }
 
 export function parseSerial(text: string): string | undefined {
-  return parseCode(text.replace(/^\s*s\/n:?/i, ''), /^[A-Z0-9]{3,40}$/);
+  return parseCode(text.replace(/^\s*s\/n:?|[_./]/gi, ''), /^[A-Z0-9]{3,40}$/);
 }
 
 /** A sale's retrieval reference number, with the leading zeros that a spreadsheet drops. */

@@ -16,6 +16,7 @@ export const USER: User = {
   kycNote: null,
   bvnLast4: '1234',
   hasPin: true,
+  pinFailCount: 0,
   pinLockedUntil: null,
   biometricsEnabled: false,
   referralCode: 'ADA123',

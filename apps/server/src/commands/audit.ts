@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { FEATURES } from '../features.ts';
 import { auditBooks } from '../ledger/audit.ts';
+import { databaseFolder } from '../platform/database/embedded.ts';
 import { migrate } from '../platform/database/migrate.ts';
 import { openDatabase } from '../platform/database/open-database.ts';
 import { createLog } from '../platform/log.ts';
@@ -10,7 +11,7 @@ import { StartupError } from '../platform/startup-error.ts';
 export async function audit(dataDir: string): Promise<void> {
   const storage = readStorageSettings(process.env, dataDir);
   // A mistyped folder would otherwise become a new, empty and therefore sound set of books.
-  if (!storage.databaseUrl && !existsSync(storage.dataDir)) {
+  if (!storage.databaseUrl && !existsSync(databaseFolder(storage.dataDir))) {
     throw new StartupError(
       `There is no database in ${storage.dataDir}. Give --data-dir, or set DATABASE_URL.`,
     );

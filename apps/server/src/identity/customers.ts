@@ -102,6 +102,7 @@ export function presentUser(user: UserRow, now: Date): User {
     kycNote: user.kycNote,
     bvnLast4: user.bvnLast4,
     hasPin: user.pinHash !== null,
+    pinFailCount: user.pinFailCount,
     pinLockedUntil:
       user.pinLockedUntil && user.pinLockedUntil > now ? user.pinLockedUntil.toISOString() : null,
     biometricsEnabled: user.biometricsEnabled,

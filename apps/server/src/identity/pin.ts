@@ -31,6 +31,7 @@ export function attemptPin(books: Books, user: PinHolder, pin: string): Refusal 
   const isNewLock = pinLockedUntil !== null && pinLockedUntil !== user.pinLockedUntil;
   if (pinFailCount !== user.pinFailCount || pinLockedUntil !== user.pinLockedUntil) {
     books.atCommit.update('users', COUNTER_UPDATE, Object.assign(user, { pinFailCount, pinLockedUntil }));
+    customerChanged(books, user.id);
   }
   if (isNewLock) announceLock(books, user.id);
 
@@ -71,7 +72,6 @@ function pinText(userId: string, pin: string): string {
 }
 
 function announceLock(books: Books, userId: string): void {
-  customerChanged(books, userId);
   notify(books, {
     userId,
     title: 'Payments locked',

@@ -13,6 +13,7 @@ import {
   pageFields,
 } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
+import { Proposed } from './back-office.ts';
 import { User } from './sessions.ts';
 
 export const IdType = OneOf(['bvn', 'nin']);
@@ -108,9 +109,9 @@ export const kycRoutes = {
     response: IdentityReview,
   },
   'POST /ops/v1/identity-reviews/:id/decision': {
-    summary: 'Hand the account to the person who asked, or decline',
+    summary: 'Decline, or ask a second person to hand the account to the person who asked',
     access: 'operations',
     body: Verdict,
-    response: Done,
+    response: Proposed,
   },
 } satisfies RouteTable;

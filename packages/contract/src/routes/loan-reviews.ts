@@ -1,5 +1,5 @@
 import Type, { type Static } from 'typebox';
-import { Closed, Id, LagosDay, Money, Nullable, OneOf, Page, RequiredText, pageFields } from '../fields.ts';
+import { Closed, Id, LagosDay, Money, Nullable, OneOf, Page, Text, pageFields } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
 import { Loan } from './loans.ts';
 
@@ -79,7 +79,7 @@ export const loanReviewRoutes = {
   'POST /ops/v1/loans/:id/decision': {
     summary: 'Approve and pay out a loan, or decline it. The borrower reads the note of a decline',
     access: 'operations',
-    body: Closed({ approve: Type.Boolean(), note: RequiredText(500) }),
+    body: Closed({ approve: Type.Boolean(), note: Type.Optional(Text(500)) }),
     response: Closed({ ...Loan.properties, approvalId: Nullable(Id) }),
   },
 } satisfies RouteTable;

@@ -88,7 +88,7 @@ export const posStaffRoutes = {
   'POST /ops/v1/pos/terminals/:id/decision': {
     summary: "Confirm or decline a terminal's owner",
     access: 'operations',
-    body: Closed({ approve: Type.Boolean(), note: Text(500) }),
+    body: Closed({ approve: Type.Boolean(), note: Type.Optional(Text(500)) }),
     response: PosTerminal,
   },
   'POST /ops/v1/pos/terminals/:id/unlink': {

@@ -102,7 +102,11 @@ export const posRoutes = {
   'POST /v1/pos/terminals': {
     summary: 'Ask to link a terminal',
     access: 'customer',
-    body: Closed({ serial: Text(80), terminalId: Text(40), label: Text(LONGEST_TERMINAL_LABEL) }),
+    body: Closed({
+      serial: Text(80),
+      terminalId: Text(40),
+      label: Type.Optional(Text(LONGEST_TERMINAL_LABEL)),
+    }),
     response: PosTerminal,
   },
   'GET /v1/pos/terminals': {

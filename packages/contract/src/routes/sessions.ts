@@ -18,6 +18,8 @@ export const User = Closed({
   kycNote: Nullable(Type.String()),
   bvnLast4: Nullable(Type.String()),
   hasPin: Type.Boolean(),
+  /** Wrong PINs since the last right one, or since the last lock began. */
+  pinFailCount: Type.Integer(),
   pinLockedUntil: Nullable(Instant),
   biometricsEnabled: Type.Boolean(),
   referralCode: Type.String(),

@@ -10,12 +10,15 @@ import { Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { Selfie } from './selfie.tsx';
 
-export function IdentityReview({ item: { subject: id } }: { item: Case }): ReactNode {
+export function IdentityReview({ item: { subject: id, approvalId } }: { item: Case }): ReactNode {
   return (
     <Loaded query={useRead('GET /ops/v1/identity-reviews/:id', { params: { id } })}>
       {(review) => (
         <>
-          <Panel title="Is this the account's owner?" actions={review.isWaiting && <Decisions id={id} />}>
+          <Panel
+            title="Is this the account's owner?"
+            actions={review.isWaiting && !approvalId && <Decisions id={id} />}
+          >
             <Facts
               of={{
                 'Phone on the account': formatPhone(review.phone),
@@ -60,7 +63,7 @@ function Decisions({ id }: { id: string }): ReactNode {
         label="Restore access"
         look="main"
         role="operations"
-        explanation="This hands the account and its money to the person who asked. Its old password, PIN, passkeys and devices stop working."
+        explanation="Once a colleague approves, this hands the account and its money to the person who asked. Its old password, PIN, passkeys and devices stop working."
         done="Access restored"
         decide={decide(true)}
       />

@@ -59,7 +59,7 @@ export async function decideLoan(
   context: Context,
   staff: StaffMember,
   id: string,
-  { approve, note }: BodyOf<'POST /ops/v1/loans/:id/decision'>,
+  { approve, note = '' }: BodyOf<'POST /ops/v1/loans/:id/decision'>,
 ): Promise<string | null> {
   const application = await readLoan(context.db, { id });
   const { userId } = application;
@@ -81,7 +81,7 @@ export async function decideLoan(
   await withBooks(context, [userId], async (books) => {
     const loan = await readLoan(books.db, { id });
     requireUndecided(loan, books.now);
-    await endApplication(books, loan, 'staff', entry.reason);
+    await endApplication(books, loan, 'staff', entry.reason || null);
     logStaffAction(books, staff, { ...entry, action: `Declined ${theLoan}` });
   });
   return null;

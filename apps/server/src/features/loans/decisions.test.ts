@@ -41,6 +41,18 @@ describe('deciding', () => {
     );
   });
 
+  test.each([
+    [{ approve: true, note: '' }, 'disbursed'],
+    [{ approve: false }, 'declined'],
+  ])('%j needs no note', async (body, status) => {
+    const params = { id: (await underReview(server)).loan.id };
+    const { api } = await server.staff();
+    expect(await api('POST /ops/v1/loans/:id/decision', { params, body })).toMatchObject({
+      status,
+      declineNote: null,
+    });
+  });
+
   test('the maximum is checked again at the payout', async () => {
     const { borrower, loan } = await underReview(server);
     await server.advance(30 * DAY_MS);

@@ -17,7 +17,7 @@ export async function lockLinks(books: Books): Promise<void> {
 export async function decideLink(
   books: Books,
   id: string,
-  { approve, note }: { approve: boolean; note: string },
+  { approve, note = '' }: { approve: boolean; note?: string },
 ): Promise<TerminalRow> {
   await lockLinks(books);
   const link = await readTerminal(books.db, { id });

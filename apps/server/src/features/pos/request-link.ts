@@ -31,7 +31,7 @@ export async function requestLink(
     throw new Refusal('limit_exceeded', `You can have at most ${MOST_TERMINALS} terminals.`);
   }
   posChanged(books, [userId]);
-  const label = plainText(typed.label) || `POS ${codes.terminalId}`;
+  const label = plainText(typed.label ?? '') || `POS ${codes.terminalId}`;
   return books.db
     .insertInto('posTerminals')
     .values({ ...codes, id: newId(books.now), userId, label, status: 'pending_link', createdAt: books.now })

@@ -44,7 +44,7 @@ export const staffRoutes: Route[] = [
   ),
   route('POST /ops/v1/pos/terminals/:id/decision', (context, { staff, params: { id }, body }) => {
     const action = body.approve ? 'Confirmed a POS terminal' : 'Declined a POS terminal';
-    return actOnLink(context, staff, { id, action, reason: body.note }, (books) =>
+    return actOnLink(context, staff, { id, action, reason: body.note ?? '' }, (books) =>
       decideLink(books, id, body),
     );
   }),

@@ -2,11 +2,12 @@ import type { IdentityReview } from '@naira/contract';
 import { fullName } from '@naira/rules';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
+import { type GuardedAction, propose, withdrawApproval } from '../../operations/approvals.ts';
 import { closeCase } from '../../operations/cases.ts';
 import { notify } from '../../operations/notify.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import type { Db } from '../../platform/database/tables.ts';
-import { DONE, route } from '../../platform/http/route.ts';
+import { route } from '../../platform/http/route.ts';
 import { STAFF } from '../../platform/live.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { requireOpen } from '../access/sign-in.ts';
@@ -25,30 +26,42 @@ export const decideReviewRoutes = [
     present(await readReview(db, params.id)),
   ),
 
-  route(
-    'POST /ops/v1/identity-reviews/:id/decision',
-    async (context, { staff, params, body: { approve, note } }) => {
-      const review = await readReview(context.db, params.id);
-      const { id, userId } = review;
-      return withBooks(context, [userId], async (books) => {
-        const outcome = approve ? 'Approved' : 'Declined';
-        if ((await closeReviews(books, { id }, `${outcome}: ${note}`, staff.id)) === 0)
-          throw alreadyDecided();
-        logStaffAction(books, staff, {
-          action: `${outcome} an identity review`,
-          userId,
-          subject: id,
-          reason: note,
-        });
-        if (approve) await handOver(books, review);
-        else tellOfDecline(books, review);
-        return DONE;
-      });
-    },
-  ),
+  route('POST /ops/v1/identity-reviews/:id/decision', async (context, { staff, params, body }) => {
+    const review = await readReview(context.db, params.id);
+    if (review.decidedAt) throw alreadyDecided();
+    const { id, userId } = review;
+    const entry = { userId, subject: id, reason: body.note };
+    if (body.approve) {
+      const summary = 'Hand an account and its money to the person who asked for an identity review';
+      return {
+        approvalId: await propose(context, staff, restoreAccess, { ...entry, summary, payload: { id } }),
+      };
+    }
+    await withBooks(context, [userId], async (books) => {
+      if ((await closeReviews(books, { id }, `Declined: ${body.note}`, staff.id)) === 0)
+        throw alreadyDecided();
+      logStaffAction(books, staff, { ...entry, action: 'Declined an identity review' });
+      tellOfDecline(books, review);
+    });
+    return { approvalId: null };
+  }),
 ];
 
-/** Closes those that still wait, with their cases, and answers how many that was. */
+/**
+ * Anyone can ask for a review of any account, so staff who could approve one alone could take any customer's
+ * money. It has the kind and subject of the review's case, which links the two.
+ */
+export const restoreAccess: GuardedAction<{ id: string }> = {
+  kind: 'recovery',
+  approverRole: 'operations',
+  async apply(books, { id }, { requestedBy, reason }) {
+    const review = await readReview(books.db, id);
+    if ((await closeReviews(books, { id }, `Approved: ${reason}`, requestedBy)) === 0) throw alreadyDecided();
+    await handOver(books, review);
+  },
+};
+
+/** Closes those that still wait, with their cases and approvals, and answers how many that was. */
 export async function closeReviews(
   books: Books,
   which: { id: string } | { userId: string },
@@ -62,7 +75,11 @@ export async function closeReviews(
     .where('decidedAt', 'is', null)
     .returning('id')
     .execute();
-  for (const { id } of closed) await closeCase(books, { kind: 'recovery', subject: id }, resolution, staffId);
+  for (const { id } of closed) {
+    const about = { kind: 'recovery', subject: id } as const;
+    await closeCase(books, about, resolution, staffId);
+    await withdrawApproval(books, about, resolution);
+  }
   books.changed(STAFF, ['identity-reviews']);
   return closed.length;
 }

@@ -1,6 +1,7 @@
 import { HOUR_MS, naira } from '@naira/rules';
 import { describe, expect, test } from 'vitest';
 import type { TestCustomer } from '../../testing/sandbox-driver.ts';
+import { secondApproval } from '../../testing/second-approval.ts';
 import {
   PASSWORD,
   answerTo,
@@ -97,8 +98,10 @@ describe('an identity review', () => {
       .where((where) => where.and({ userId, kind: 'recovery' }))
       .orderBy('id', 'desc')
       .executeTakeFirstOrThrow();
-    const { api } = await server.staff();
+    const staff = await server.staff();
+    const { api } = staff;
     return {
+      staff,
       read: () => api('GET /ops/v1/identity-reviews/:id', { params: { id } }),
       decide: (approve: boolean) =>
         api('POST /ops/v1/identity-reviews/:id/decision', {
@@ -122,7 +125,9 @@ describe('an identity review', () => {
       code: 'wrong_credentials',
     });
 
-    await own.decide(true);
+    const [granted, overtaken] = [await own.decide(true), await rival.decide(true)];
+    const colleague = await server.staff();
+    await secondApproval(colleague, granted);
     expect(await refusalOf(api('GET /v1/me'))).toMatchObject({ code: 'unauthenticated' });
     expect((await server.messagesTo(user.phone))[0]).toContain('moved to another phone number');
     expect(await (await signIn(server, phone, NEW_PASSWORD))('GET /v1/me')).toMatchObject({
@@ -130,6 +135,20 @@ describe('an identity review', () => {
       hasPin: false,
     });
     expect(await refusalOf(rival.decide(true))).toMatchObject({ code: 'conflict' });
+    expect(
+      await colleague.api('GET /ops/v1/approvals/:id', { params: { id: overtaken.approvalId ?? '' } }),
+    ).toMatchObject({ status: 'declined' });
+  });
+
+  test('cannot be granted by one member of staff, nor after it was declined', async () => {
+    const customer = await newCustomer();
+    const review = await ask(customer, { newPhone: newPhone() });
+    const asked = await review.decide(true);
+    expect(await refusalOf(secondApproval(review.staff, asked))).toMatchObject({ code: 'forbidden' });
+
+    await review.decide(false);
+    expect(await refusalOf(secondApproval(await server.staff(), asked))).toMatchObject({ code: 'conflict' });
+    expect(await customer.api('GET /v1/me')).toMatchObject({ phone: customer.phone, hasPin: true });
   });
 
   test('changes nothing when declined', async () => {

@@ -42,6 +42,8 @@ function refusalFromFastify({ statusCode = 500, message }: FastifyError): Refusa
   if (statusCode >= 500) return undefined;
   if (statusCode === 413)
     return new Refusal('too_large', `A request can be at most ${BODY_LIMIT_BYTES / 1024} kB.`);
+  if (statusCode === 415)
+    return new Refusal('invalid_input', 'Send the body as JSON, with content-type: application/json.');
   if (statusCode === 404) return new Refusal('not_found', 'There is nothing at this address.');
   return new Refusal('invalid_input', `The request could not be read: ${message}`);
 }

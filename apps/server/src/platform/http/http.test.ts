@@ -29,6 +29,54 @@ describe('a body that cannot be used', () => {
   });
 });
 
+describe("a script's request", () => {
+  async function send({ accessToken }, path, body?, type = 'application/json') {
+    const headers = { authorization: `Bearer ${accessToken}`, 'content-type': type };
+    const method = body ? 'POST' : 'GET';
+    return (await fetch(server.url + path, { method, headers, body: body && JSON.stringify(body) })).json();
+  }
+
+  test('may write an optional field as null or empty, but not a required or unknown one', async () => {
+    const ada = await server.customer({ balanceKobo: naira(6000) });
+    const buy = (fields) => send(ada, '/v1/bills', { ...ada.pay(), billerCode: 'waec', ...fields });
+    expect((await buy({ pin: null })).error.field).toBe('pin');
+    expect((await buy({ quantty: null })).error.field).toBe('quantty');
+    expect((await buy({ quantity: 0 })).error.field).toBe('quantity');
+    expect(await buy({ productCode: null, customerId: '', quantity: null })).toMatchObject({
+      status: 'successful',
+      quantity: 1,
+    });
+  });
+
+  test('gets a full page and a cursor when it asks for more', async () => {
+    const ada = await server.customer();
+    await Promise.all(Array.from({ length: 101 }, () => server.deposit(ada, naira(1))));
+    const { items, nextCursor } = await send(ada, '/v1/transactions?limit=500');
+    expect([items.length, nextCursor]).toEqual([100, items.at(-1).id]);
+  });
+
+  test('is told which content type to send', async () => {
+    const { error } = await send(await server.customer(), '/v1/pin/check', { pin: '1234' }, 'text/plain');
+    expect(error.message).toContain('application/json');
+  });
+
+  test("links a terminal with no label and its serial number's punctuation", async () => {
+    const [ada, staff] = [await server.customer(), await server.staff()];
+    const link = await send(ada, '/v1/pos/terminals', { serial: 'S/N: mp_35/07.1', terminalId: '2033AB01' });
+    expect(await send(staff, `/ops/v1/pos/terminals/${link.id}/decision`, { approve: true })).toMatchObject({
+      serial: 'MP35071',
+      label: 'POS 2033AB01',
+      status: 'active',
+    });
+  });
+
+  test('reads the count of wrong PINs, and why identity was rejected', async () => {
+    const ada = await server.customer({ kycStatus: 'rejected' });
+    await send(ada, '/v1/pin/check', { pin: ada.wrongPin });
+    expect(await send(ada, '/v1/me')).toMatchObject({ pinFailCount: 1, kycNote: expect.any(String) });
+  });
+});
+
 test('every route of the contract is served once and is in the OpenAPI document', async () => {
   const served = server.context.features.flatMap((feature) => feature.routes ?? []).map(({ name }) => name);
   expect(served.sort()).toEqual(Object.keys(ROUTES).sort());

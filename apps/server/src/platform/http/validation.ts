@@ -1,9 +1,9 @@
-import { Refusal } from '@naira/contract';
+import { LARGEST_PAGE, Refusal } from '@naira/contract';
 import { isStorableText } from '@naira/rules';
 import type { FastifySchemaCompiler } from 'fastify';
-import type { TSchema } from 'typebox';
+import type { TObject, TSchema } from 'typebox';
 import { Compile, type Validator } from 'typebox/compile';
-import { Pointer } from 'typebox/value';
+import { Check, Pointer } from 'typebox/value';
 
 const DEEPEST_NESTING = 12;
 
@@ -11,16 +11,35 @@ const DEEPEST_NESTING = 12;
 export const compileValidator: FastifySchemaCompiler<TSchema> = ({ schema, httpPart }) => {
   const validator = Compile(schema);
   return (given: unknown) => {
-    const value = httpPart === 'querystring' ? validator.Convert(withoutBlanks(given)) : (given ?? {});
+    const sent = httpPart === 'querystring' ? readQuery(validator, given) : (given ?? {});
+    const isValid = validator.Check(sent);
+    const value = isValid ? sent : withoutEmptyOptions(schema, sent);
     const error =
-      findUnstorable(value, '', 0) ?? (validator.Check(value) ? undefined : explain(validator, value));
+      findUnstorable(value, '', 0) ??
+      (isValid || validator.Check(value) ? undefined : explain(validator, value));
     if (!error) return { value };
     return { error: httpPart === 'params' ? new Refusal('not_found', "We can't find that.") : error };
   };
 };
 
-function withoutBlanks(query: unknown): unknown {
-  return Object.fromEntries(Object.entries(query ?? {}).filter(([, value]) => value !== ''));
+/** Asking for a longer page than there is loses nothing, since the cursor leads on. */
+function readQuery(validator: Validator, given: unknown): unknown {
+  const filled = Object.entries(given ?? {}).filter(([, value]) => value !== '');
+  const query = validator.Convert(Object.fromEntries(filled)) as { limit?: unknown };
+  if (typeof query.limit === 'number') query.limit = Math.min(query.limit, LARGEST_PAGE);
+  return query;
+}
+
+/** Many clients write a field that they leave out as `null` or `""`. Where a field takes that value, it stays. */
+function withoutEmptyOptions(schema: TSchema, body: unknown): unknown {
+  const { properties = {}, required = [] } = schema as Partial<TObject>;
+  const isLeftOut = ([name, value]: [string, unknown]): boolean =>
+    (value === null || value === '') &&
+    Object.hasOwn(properties, name) &&
+    !(required as string[]).includes(name) &&
+    !Check(properties[name] as TSchema, value);
+  const fields = typeof body === 'object' ? Object.entries(body ?? {}) : [];
+  return fields.some(isLeftOut) ? Object.fromEntries(fields.filter((field) => !isLeftOut(field))) : body;
 }
 
 function findUnstorable(value: unknown, field: string, depth: number): Refusal | undefined {
