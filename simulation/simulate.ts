@@ -5,6 +5,7 @@ import { saveConfig } from '../apps/server/src/platform/save-config.ts';
 import { transact } from '../apps/server/src/platform/work.ts';
 import { deliverWebhooks } from './actions/incoming.ts';
 import { join } from './actions/membership.ts';
+import { bookScheduled, cancelDoubtfulSchedules, cancelSchedules } from './actions/scheduling.ts';
 import { takeTurn } from './actions/take-turn.ts';
 import { importTakings, linkTerminal } from './actions/trading.ts';
 import { checkBalances, checkLedger, checkProvider } from './checks.ts';
@@ -61,16 +62,17 @@ async function live(world: World, run: Run): Promise<Summary> {
     await allOf(homes, takeTurn);
     if (random.chance(0.15)) await importTakings(homes);
     if (random.chance(0.05)) await switchLevies(world);
-    await jump(world, lengthOfJump(bank, random));
+    await jump(world, homes, lengthOfJump(bank, random));
     if (round % ROUNDS_BETWEEN_AUDITS === 0) await checkLedger(world);
     run.onProgress?.(wire.operations, bank.today - firstDay);
   }
 
   // The provider recovers, its last webhooks arrive, and the checks that they prompt are made.
   world.provider.hasRecovered = true;
-  await jump(world, 7 * DAY_MS);
+  await allOf(homes, (home) => cancelSchedules(home, () => true));
+  await jump(world, homes, 7 * DAY_MS);
   await allOf(homes, deliverWebhooks);
-  await jump(world, 2 * HOUR_MS);
+  await jump(world, homes, 2 * HOUR_MS);
   await checkLedger(world);
   await checkProvider(world);
 
@@ -123,11 +125,13 @@ function lengthOfJump({ nowMs, today }: Bank, random: Random): number {
   ]);
 }
 
-async function jump(world: World, byMs: number): Promise<void> {
+async function jump(world: World, homes: Household[], byMs: number): Promise<void> {
   const { wire, bank, customers } = world;
+  await allOf(homes, (home) => cancelDoubtfulSchedules(home, bank.nowMs + byMs));
   bank.nowMs += byMs;
   await wire.sandbox('POST /sandbox/clock', { body: { advanceSeconds: byMs / 1000 } });
   catchUp(bank, customers);
+  await allOf(homes, bookScheduled);
   await checkBalances(world);
 }
 

@@ -5,10 +5,12 @@ import { type Action, type Household, canAct, membersOf, note } from '../world.t
 import { hearAll, spend } from './attempt.ts';
 import { borrow, repayment } from './borrowing.ts';
 import { flurry, overdraftRace } from './bursts.ts';
+import { file } from './filing.ts';
 import { deliverWebhooks, deposit } from './incoming.ts';
 import { leave } from './membership.ts';
 import { extendPlan, startPlan, topUp, withdraw } from './saving.ts';
 import { bankTransfer, bill, commissionWithdrawal, guessPin, squander, walletTransfer } from './spending.ts';
+import { startSchedule } from './scheduling.ts';
 import { adjust, settleStuck } from './staff-work.ts';
 
 type Habits = [weight: number, action: Action][];
@@ -46,6 +48,8 @@ const RESIDENT: Habits = [
   [6, spend(topUp)],
   [3, withdraw],
   [1, extendPlan],
+  [2, file],
+  [3, startSchedule],
   [7, borrow],
   [14, squander],
   [2, spend(repayment)],

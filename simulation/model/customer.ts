@@ -26,6 +26,18 @@ export interface Customer {
   commissionKobo: number;
   terminal?: { id: string; reportedUntil: number };
   settlements: { dueMs: number; netKobo: number }[];
+  filing?: { id: string; feeKobo: number };
+  documents?: { idPhotoId: string; signatureId: string };
+  schedule?: Schedule;
+}
+
+export interface Schedule {
+  id: string;
+  /** Absent for a transfer to another bank. */
+  payee?: Customer;
+  amountKobo: number;
+  everyDays: number;
+  nextOn: number;
 }
 
 /** What the model expects the ledger's shared accounts to hold, and the state that all customers share. */
