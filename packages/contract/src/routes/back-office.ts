@@ -31,6 +31,8 @@ export const ReasonOnly = Closed({ reason: StaffReason });
 const Approval = Closed({
   id: Id,
   kind: Type.String(),
+  /** What it is about, such as a loan's id. */
+  subject: Type.String(),
   summary: Type.String(),
   reason: Type.String(),
   status: OneOf(['waiting', 'approved', 'declined']),

@@ -114,4 +114,9 @@ export const scheduleRoutes = {
     access: 'customer',
     response: List(ScheduleRun),
   },
+  'GET /ops/v1/schedules/customers/:id': {
+    summary: "A customer's open schedules, then the latest that have ended",
+    access: 'support',
+    response: List(Closed({ ...Schedule.properties, lastRun: Nullable(ScheduleRun) })),
+  },
 } satisfies RouteTable;

@@ -31,6 +31,7 @@ function approvals(db: Db): SelectQueryBuilder<Tables, 'approvals', Row> {
     .select([
       'id',
       'kind',
+      'subject',
       'summary',
       'reason',
       'status',

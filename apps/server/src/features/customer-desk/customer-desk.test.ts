@@ -38,6 +38,17 @@ describe('search', () => {
       expect((await search(q)).customers, q).toEqual([]);
   });
 
+  test('says when a name has more matches than it shows, and finds the one among them', async () => {
+    const namesake = (lastName: string) => server.customer({ firstName: 'Chi Chidi Chika', lastName });
+    await Promise.all(Array.from({ length: 30 }, () => namesake('Obi')));
+    const { id } = await namesake('Uzor');
+    const common = await search('chidi');
+    expect([common.customers.length, common.hasMoreCustomers]).toEqual([30, true]);
+    expect((await search('chi')).hasMoreCustomers).toBe(true);
+    expect((await search('obi chidi')).hasMoreCustomers).toBe(false);
+    expect((await search('chidi chika u')).customers).toMatchObject([{ id }]);
+  });
+
   test('finds a payment by any of its references', async () => {
     const { id, reference, providerReference, verificationCode } = await (
       await server.customer({ balanceKobo: naira(5000) })

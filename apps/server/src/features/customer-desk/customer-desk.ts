@@ -11,11 +11,12 @@ import { firstIdAt } from '../../platform/ids.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { adjustment, proposeAdjustment } from './adjustments.ts';
 import { changeFreeze } from './freeze.ts';
+import { nameSearchSchema } from './name-search.ts';
 import { search, searchSchema } from './search.ts';
 
 /** Where staff find a customer, read their story and act on their account. */
 export const customerDesk: Feature = {
-  migrations: { '610-search': searchSchema },
+  migrations: { '610-search': searchSchema + nameSearchSchema },
   approvals: [adjustment],
   routes: [
     route('GET /ops/v1/search', ({ db }, { query }) => search(db, query.q)),

@@ -1,23 +1,16 @@
 import { type FoundCustomer, Id, type ResponseOf } from '@naira/contract';
-import { foldText, parseDigits, parsePhone, parseTypedCode, plainText } from '@naira/rules';
-import { type RawBuilder, sql } from 'kysely';
+import { parseDigits, parsePhone, parseTypedCode, plainText } from '@naira/rules';
+import { sql } from 'kysely';
 import { Check } from 'typebox/value';
 import { summariseTransaction } from '../../ledger/present-transaction.ts';
 import type { Db } from '../../platform/database/tables.ts';
+import { namedLike } from './name-search.ts';
 
 const MOST_FOUND = 30;
 /** As alerts and receipts print it before a reference. */
 const LABEL = /^(ref|reference|acct|account)\b[:. ]+/i;
 
-/** `name_words` folds a name as `foldText` does, so that Adéwálé is found as adewale. */
-export const searchSchema = `
-create function name_words(name text) returns tsvector language sql immutable parallel safe
-return array_to_tsvector(array_remove(regexp_split_to_array(
-  lower(translate(regexp_replace(normalize(name, nfkd), '[\\u0300-\\u036f''’ʼ‘]', '', 'g'), 'ƁɓƊɗƘƙƳƴ', 'bbddkkyy')),
-  '[ .-]+'), ''));
-create index on users using gin (name_words(first_name || ' ' || last_name)) with (fastupdate = off);
-create index on users (lower(email));
-`;
+export const searchSchema = 'create index on users (lower(email));';
 
 /** Text can be several things at once (an account number is also a phone without its 0), so every reading is tried. */
 export async function search(db: Db, typed: string): Promise<ResponseOf<'GET /ops/v1/search'>> {
@@ -60,19 +53,11 @@ async function findCustomers(db: Db, text: string, id: string | null): Promise<F
       union all select id from users where phone = ${parsePhone(text) ?? null} and deleted_at is null
       union all select id from users where lower(email) = ${text.toLowerCase()}
       union all select user_id from wallets where account_number = ${parseDigits(text) ?? null}
-      union all select id from users where ${nameMatches(text)}
+      union all ${namedLike(text)}
     )
     select id, first_name || ' ' || last_name as name, phone, account_number, kyc_status, balance_kobo
-    from (select distinct id from (select id from found limit ${MOST_FOUND + 1}) firsts) ids
+    from (select distinct id from found where id is not null limit ${MOST_FOUND + 1}) ids
     join users using (id) join wallets on user_id = id
     order by name, id`.execute(db);
   return rows;
-}
-
-/** Each typed word must begin a word of the name, in any order. */
-function nameMatches(text: string): RawBuilder<boolean> {
-  const words = foldText(text).match(/\p{L}+/gu);
-  if (!words || /[\d@]/.test(text)) return sql`false`;
-  const prefixes = words.map((word) => `'${word}':*`).join(' & ');
-  return sql`name_words(first_name || ' ' || last_name) @@ ${prefixes}::tsquery and deleted_at is null`;
 }

@@ -49,6 +49,14 @@ export const schedules: Feature = {
       const { id } = await readSchedule(db, userId, params.id);
       return { items: await runsOf(db, id).limit(RUNS_SHOWN).execute() };
     }),
+    route('GET /ops/v1/schedules/customers/:id', async ({ db }, { params }) => {
+      const items = [];
+      for (const row of await listSchedules(db, params.id)) {
+        const lastRun = await runsOf(db, row.id).limit(1).executeTakeFirst();
+        items.push({ ...presentSchedule(row), lastRun: lastRun ?? null });
+      }
+      return { items };
+    }),
   ],
   erase: eraseSchedules,
   async exportData({ db }, userId) {
