@@ -54,3 +54,8 @@ export function formatDay(moment: Date | string): string {
 export function formatMoment(moment: Date | string): string {
   return inLagos(moment).toFormat('d LLL yyyy, HH:mm');
 }
+
+/** `4 Jan` */
+export function formatShortDay(moment: Date | string): string {
+  return inLagos(moment).toFormat('d LLL');
+}

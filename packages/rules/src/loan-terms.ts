@@ -1,3 +1,4 @@
+import { countOf } from './counts.ts';
 import { type Day, addMonths } from './lagos-time.ts';
 import {
   BASIS_POINTS,
@@ -79,5 +80,5 @@ export function formatApr(aprBps: number): string {
 
 /** `1 month`, `3 months` */
 export function formatTenor(tenorMonths: number): string {
-  return tenorMonths === 1 ? '1 month' : `${tenorMonths} months`;
+  return countOf(tenorMonths, 'month');
 }

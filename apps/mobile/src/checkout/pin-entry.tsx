@@ -1,4 +1,5 @@
 import { Refusal } from '@naira/contract/client';
+import { countOf } from '@naira/rules';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { type ReactNode, useState } from 'react';
 import { messageOf } from '../api';
@@ -32,8 +33,7 @@ export function PinEntry({ onPin, ...pad }: PinEntryProps): ReactNode {
       vibrate('error');
       const { attemptsLeft, lockedUntil } = isAboutPin(failure) ? failure.details : {};
       if (lockedUntil && user) keepUser({ ...user, pinLockedUntil: lockedUntil });
-      else if (attemptsLeft)
-        setError(`Wrong PIN. ${attemptsLeft} ${attemptsLeft === 1 ? 'attempt' : 'attempts'} left.`);
+      else if (attemptsLeft) setError(`Wrong PIN. ${countOf(attemptsLeft, 'attempt')} left.`);
       else setError(messageOf(failure));
     }
   }

@@ -3,6 +3,8 @@ import {
   BILL_CATEGORY_NAMES,
   type BillCategory,
   type Day,
+  TRANSACTION_STATUS_LABELS,
+  TRANSACTION_TYPE_LABELS,
   addDays,
   formatDay,
   inLagos,
@@ -36,18 +38,18 @@ interface Look {
 }
 
 export const TYPE_LOOKS: Record<TransactionType, Look> = {
-  credit: { label: 'Credit', icon: ArrowDownLeft },
-  transfer: { label: 'Transfer', icon: ArrowUpRight },
-  bill: { label: 'Bill', icon: ReceiptText },
-  vault_in: { label: 'Saved to vault', icon: PiggyBank },
-  vault_out: { label: 'From vault', icon: PiggyBank },
-  loan_disbursal: { label: 'Loan paid out', icon: HandCoins },
-  loan_repay: { label: 'Loan repayment', icon: HandCoins },
-  commission: { label: 'Commission', icon: Gift },
-  pos_settlement: { label: 'POS settlement', icon: Store },
-  cac_fee: { label: 'CAC filing fee', icon: Briefcase },
-  refund: { label: 'Refund', icon: Undo2 },
-  adjustment: { label: 'Adjustment', icon: Scale },
+  credit: { label: TRANSACTION_TYPE_LABELS.credit, icon: ArrowDownLeft },
+  transfer: { label: TRANSACTION_TYPE_LABELS.transfer, icon: ArrowUpRight },
+  bill: { label: TRANSACTION_TYPE_LABELS.bill, icon: ReceiptText },
+  vault_in: { label: TRANSACTION_TYPE_LABELS.vault_in, icon: PiggyBank },
+  vault_out: { label: TRANSACTION_TYPE_LABELS.vault_out, icon: PiggyBank },
+  loan_disbursal: { label: TRANSACTION_TYPE_LABELS.loan_disbursal, icon: HandCoins },
+  loan_repay: { label: TRANSACTION_TYPE_LABELS.loan_repay, icon: HandCoins },
+  commission: { label: TRANSACTION_TYPE_LABELS.commission, icon: Gift },
+  pos_settlement: { label: TRANSACTION_TYPE_LABELS.pos_settlement, icon: Store },
+  cac_fee: { label: TRANSACTION_TYPE_LABELS.cac_fee, icon: Briefcase },
+  refund: { label: TRANSACTION_TYPE_LABELS.refund, icon: Undo2 },
+  adjustment: { label: TRANSACTION_TYPE_LABELS.adjustment, icon: Scale },
 };
 
 export const BILL_LOOKS: Record<BillCategory, Look> = {
@@ -60,10 +62,10 @@ export const BILL_LOOKS: Record<BillCategory, Look> = {
 };
 
 export const STATUS_LOOKS: Record<TransactionStatus, Look & { tone: Tone }> = {
-  successful: { label: 'Successful', tone: 'success', icon: Check },
-  pending: { label: 'Pending', tone: 'pending', icon: Clock },
-  failed: { label: 'Failed', tone: 'danger', icon: X },
-  reversed: { label: 'Reversed', tone: 'neutral', icon: Undo2 },
+  successful: { label: TRANSACTION_STATUS_LABELS.successful, tone: 'success', icon: Check },
+  pending: { label: TRANSACTION_STATUS_LABELS.pending, tone: 'pending', icon: Clock },
+  failed: { label: TRANSACTION_STATUS_LABELS.failed, tone: 'danger', icon: X },
+  reversed: { label: TRANSACTION_STATUS_LABELS.reversed, tone: 'neutral', icon: Undo2 },
 };
 
 export function lookOf({ type, category }: Pick<TransactionSummary, 'type' | 'category'>): Look {

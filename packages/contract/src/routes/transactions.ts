@@ -1,4 +1,4 @@
-import { CHARGE_KINDS } from '@naira/rules';
+import { CHARGE_KINDS, TIMELINE_STEPS } from '@naira/rules';
 import Type, { type Static } from 'typebox';
 import { Closed, Id, Instant, LagosDay, Money, Nullable, OneOf, Page, Text, pageFields } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
@@ -37,7 +37,7 @@ export const Counterparty = Closed({
 export type Counterparty = Static<typeof Counterparty>;
 
 export const TimelineStep = Closed({
-  step: OneOf(['debited', 'credited', 'sent', 'checked', 'resent', 'escalated', 'delivered', 'refunded']),
+  step: OneOf(TIMELINE_STEPS),
   at: Instant,
   note: Type.Optional(Type.String()),
 });

@@ -1,8 +1,15 @@
 import type { TimelineStep, Transaction } from '@naira/contract';
-import { addKobo, formatNaira, inLagos, lagosDay } from '@naira/rules';
+import { addKobo, describeStep, formatNaira, inLagos, lagosDay } from '@naira/rules';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { TimelineEntry, Tone } from '../../ui';
+
+const STEP_LOOKS: Partial<Record<TimelineStep['step'], Pick<TimelineEntry, 'icon' | 'tone'>>> = {
+  checked: { icon: RefreshCw },
+  resent: { icon: RefreshCw },
+  escalated: { tone: 'pending' },
+  refunded: { icon: Undo2 },
+};
 
 /** Where the money is, whenever the answer is not simply "delivered". */
 export function explanationOf(
@@ -43,17 +50,7 @@ function carrierOf({ counterparty }: Transaction): string {
 }
 
 function stepLook(step: TimelineStep['step'], transaction: Transaction): TimelineEntry {
-  const carrier = carrierOf(transaction);
-  const delivered = transaction.token ? 'Token delivered' : transaction.pins ? 'PINs delivered' : 'Delivered';
-  const looks: Record<TimelineStep['step'], TimelineEntry> = {
-    debited: { title: 'Wallet debited' },
-    credited: { title: 'Wallet credited' },
-    sent: { title: `Sent to ${carrier}` },
-    checked: { title: `Checked with ${carrier}`, icon: RefreshCw },
-    resent: { title: `Sent to ${carrier} again`, icon: RefreshCw },
-    escalated: { title: 'Passed to our team', tone: 'pending' },
-    delivered: { title: delivered },
-    refunded: { title: 'Returned to your wallet', icon: Undo2 },
-  };
-  return looks[step];
+  const secret = step === 'delivered' && (transaction.token ? 'Token' : transaction.pins && 'PINs');
+  const title = secret ? `${secret} delivered` : describeStep(step, carrierOf(transaction));
+  return { title, ...STEP_LOOKS[step] };
 }

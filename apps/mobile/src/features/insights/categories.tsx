@@ -1,4 +1,5 @@
 import type { InsightCategory, MonthInsight } from '@naira/contract';
+import { countOf } from '@naira/rules';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import type { ReactNode } from 'react';
@@ -48,8 +49,7 @@ export function Categories({
               </Row>
               <ProgressBar share={share} label={`Share of ${label}`} />
               <Text variant="caption">
-                {share < 0.01 ? 'Under 1' : Math.round(100 * share)}% · {count}{' '}
-                {count === 1 ? 'payment' : 'payments'}
+                {share < 0.01 ? 'Under 1' : Math.round(100 * share)}% · {countOf(count, 'payment')}
               </Text>
             </Stack>
           </Row>

@@ -1,5 +1,5 @@
 import type { PosDay } from '@naira/contract';
-import { ZERO_KOBO, addDays, formatDay, formatNaira, inLagos, sumKobo } from '@naira/rules';
+import { ZERO_KOBO, addDays, formatDay, formatNaira, formatShortDay, sumKobo } from '@naira/rules';
 import { type ReactNode, useState } from 'react';
 import { primeApi, useApiPages } from '../../api';
 import { useNavigator } from '../../navigation';
@@ -30,7 +30,7 @@ export function VolumeChart({ id }: { id: string }): ReactNode {
     const takings = items.find((each) => each.day === day);
     // A day whose sales were never sent still has its settlement's gross.
     return {
-      label: inLagos(day).toFormat('d LLL'),
+      label: formatShortDay(day),
       value: takings?.settlement?.grossKobo ?? takings?.salesKobo ?? ZERO_KOBO,
     };
   });

@@ -1,5 +1,5 @@
 import type { VaultPlan } from '@naira/contract';
-import { type Day, addDays, daysBetween, formatDay, formatNairaShort, inLagos } from '@naira/rules';
+import { type Day, addDays, daysBetween, formatDay, formatNairaShort, formatShortDay } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useApi } from '../../api';
 import { useToday } from '../../state';
@@ -16,7 +16,7 @@ export function GrowthChart({ plan }: { plan: VaultPlan }): ReactNode {
   const lastDay = plan.status === 'closed' ? latest.day : today < plan.endDate ? today : plan.endDate;
   if (lastDay <= plan.startDate) return null;
   const points = spreadOver(plan.startDate, lastDay).map((day) => ({
-    label: inLagos(day).toFormat('d LLL'),
+    label: formatShortDay(day),
     value: changes.filter((change) => change.day <= day).at(-1)?.balanceKobo ?? 0,
   }));
   const summary = `The balance from ${formatDay(plan.startDate)} to ${formatDay(lastDay)}, when it was ${formatNairaShort(latest.balanceKobo)}`;

@@ -1,5 +1,5 @@
 import type { VaultPlan } from '@naira/contract';
-import { type Day, type PlanPurpose, daysBetween, formatDay } from '@naira/rules';
+import { type Day, type PlanPurpose, countOf, daysBetween, formatDay } from '@naira/rules';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
@@ -26,7 +26,7 @@ export function standingOf(plan: VaultPlan, today: Day): string {
   if (!isRunning(plan, today)) return 'Paying out now';
   if (plan.kind === 'locked') return `Locked until ${formatDay(plan.endDate)}`;
   const days = daysBetween(today, plan.endDate);
-  return `Target · ${days} ${days === 1 ? 'day' : 'days'} to go`;
+  return `Target · ${countOf(days, 'day')} to go`;
 }
 
 export function yearlyRate(basisPoints: number): string {

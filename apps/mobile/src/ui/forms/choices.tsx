@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type IconType } from '../icon';
 import { Row } from '../layout';
+import { SideScroll } from '../side-scroll';
 import { Text } from '../text';
-import { RADIUS, SPACE, TOUCH_TARGET, useColors } from '../theme';
+import { RADIUS, TOUCH_TARGET, useColors } from '../theme';
 import { type PressHandler, Touchable } from '../touchable';
 import { Field, type Labelled } from './field';
 
@@ -15,7 +16,7 @@ export interface Option<Value> {
   icon?: IconType;
 }
 
-interface ChoiceProps<Value> extends Labelled {
+export interface ChoiceProps<Value> extends Labelled {
   options: readonly Option<Value>[];
   value: NoInfer<Value> | '' | undefined;
   onChange: (value: NoInfer<Value>) => void;
@@ -86,66 +87,6 @@ export function Chips<Value extends string | number>({
   );
 }
 
-/** One line that scrolls sideways, out to the screen's edges. */
-export function SideScroll({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.sideScroll}
-      contentContainerStyle={styles.sideContent}
-    >
-      {children}
-    </ScrollView>
-  );
-}
-
-/** One choice among two or three, sharing the width. */
-export function Segmented<Value extends string | number>({
-  label,
-  hint,
-  error,
-  hidesLabel,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactNode {
-  const colors = useColors();
-  return (
-    <Field label={hidesLabel ? undefined : label} hint={hint} error={error}>
-      <Row
-        role="radiogroup"
-        aria-label={label}
-        gap="none"
-        align="stretch"
-        style={[styles.track, { backgroundColor: colors.line }]}
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Touchable
-              key={option.value}
-              role="radio"
-              aria-checked={isSelected}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && { backgroundColor: colors.card }]}
-            >
-              <Text
-                variant={isSelected ? 'strong' : 'body'}
-                color={isSelected ? 'action' : 'text'}
-                align="center"
-              >
-                {option.label}
-              </Text>
-            </Touchable>
-          );
-        })}
-      </Row>
-    </Field>
-  );
-}
-
 const styles = StyleSheet.create({
   chip: {
     minHeight: TOUCH_TARGET,
@@ -158,15 +99,5 @@ const styles = StyleSheet.create({
     gap: 6,
     borderWidth: 1,
     borderRadius: RADIUS.round,
-  },
-  sideScroll: { flexGrow: 0, marginHorizontal: -SPACE.lg },
-  sideContent: { paddingHorizontal: SPACE.lg, gap: SPACE.sm },
-  track: { padding: 3, borderRadius: RADIUS.field },
-  segment: {
-    flex: 1,
-    minHeight: TOUCH_TARGET,
-    padding: SPACE.xs,
-    justifyContent: 'center',
-    borderRadius: RADIUS.field - 3,
   },
 });

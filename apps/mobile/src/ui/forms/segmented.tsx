@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from '../layout';
+import { Text } from '../text';
+import { RADIUS, SPACE, TOUCH_TARGET, useColors } from '../theme';
+import { Touchable } from '../touchable';
+import type { ChoiceProps } from './choices';
+import { Field } from './field';
+
+/** One choice among two or three, sharing the width. */
+export function Segmented<Value extends string | number>({
+  label,
+  hint,
+  error,
+  hidesLabel,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const colors = useColors();
+  return (
+    <Field label={hidesLabel ? undefined : label} hint={hint} error={error}>
+      <Row
+        role="radiogroup"
+        aria-label={label}
+        gap="none"
+        align="stretch"
+        style={[styles.track, { backgroundColor: colors.line }]}
+      >
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => onChange(option.value)}
+              style={[styles.segment, isSelected && { backgroundColor: colors.card }]}
+            >
+              <Text
+                variant={isSelected ? 'strong' : 'body'}
+                color={isSelected ? 'action' : 'text'}
+                align="center"
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { padding: 3, borderRadius: RADIUS.field },
+  segment: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    padding: SPACE.xs,
+    justifyContent: 'center',
+    borderRadius: RADIUS.field - 3,
+  },
+});
