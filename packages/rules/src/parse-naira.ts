@@ -2,7 +2,7 @@ import { type Kobo, MAX_AMOUNT_KOBO, kobo } from './money.ts';
 import { plainText } from './typed-text.ts';
 
 const AMOUNT =
-  /^(?<sign>₦|ngn\.?|n|#)? ?(?<whole>[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+|\d+)?(?:\.(?<fraction>\d+))? ?(?<scale>k|thousand|m|mil|million)? ?(?:naira|ngn|₦)?(?: only)?$/;
+  /^(?<sign>₦|ngn\.?|=n=|n|#)? ?(?<whole>[1-9]\d{0,2}(?:,\d{3})+|[1-9]\d{0,2}(?: \d{3})+|\d+)?(?:\.(?<fraction>\d+))? ?(?<scale>k|thousand|m|mil|million)? ?(?:naira|ngn|n|₦)?(?: only)?$/;
 const LONGEST_AMOUNT_TEXT = 40;
 
 /** Reads an amount as people type it (`5,000`, `N5000`, `2.5k`); undefined if it could mean two things. */

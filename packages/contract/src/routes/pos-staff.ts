@@ -89,7 +89,7 @@ export const posStaffRoutes = {
     summary: "Confirm or decline a terminal's owner",
     access: 'operations',
     body: Closed({ approve: Type.Boolean(), note: Type.Optional(Text(500)) }),
-    response: PosTerminal,
+    response: Closed({ ...PosTerminal.properties, approvalId: Nullable(Id) }),
   },
   'POST /ops/v1/pos/terminals/:id/unlink': {
     summary: 'End a link',

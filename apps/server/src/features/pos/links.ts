@@ -3,6 +3,7 @@ import { addDays } from '@naira/rules';
 import { sql } from 'kysely';
 import { readCustomer } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
+import type { GuardedAction } from '../../operations/approvals.ts';
 import { notify } from '../../operations/notify.ts';
 import type { TerminalRow } from './schema.ts';
 import { EARLIEST_DAY, LATEST_DAY, posChanged, readTerminal } from './terminal-rows.ts';
@@ -14,16 +15,28 @@ export async function lockLinks(books: Books): Promise<void> {
   await sql`select pg_advisory_xact_lock(hashtext('pos links'))`.execute(books.db);
 }
 
-export async function decideLink(
-  books: Books,
-  id: string,
-  { approve, note = '' }: { approve: boolean; note?: string },
-): Promise<TerminalRow> {
-  await lockLinks(books);
-  const link = await readTerminal(books.db, { id });
-  if (link.status !== 'pending_link') throw new Refusal('conflict', 'This request is no longer waiting.');
-  if (!approve) return endLink(books, id, note.trim() || 'We could not confirm that this terminal is yours.');
+/** A link decides whose balance the takings reach, so one person alone could send them to a friend. */
+export const linkApproval: GuardedAction<{ id: string }> = {
+  kind: 'terminal_link',
+  approverRole: 'operations',
+  liveModeOnly: true,
+  apply: (books, { id }) => confirmLink(books, id),
+};
 
+export function requireWaiting(link: TerminalRow): TerminalRow {
+  if (link.status !== 'pending_link') throw new Refusal('conflict', 'This request is no longer waiting.');
+  return link;
+}
+
+export async function declineLink(books: Books, id: string, note: string): Promise<TerminalRow> {
+  await lockLinks(books);
+  requireWaiting(await readTerminal(books.db, { id }));
+  return endLink(books, id, note.trim() || 'We could not confirm that this terminal is yours.');
+}
+
+async function confirmLink(books: Books, id: string): Promise<void> {
+  await lockLinks(books);
+  const link = requireWaiting(await readTerminal(books.db, { id }));
   await requireOpenAccount(books, link.userId);
   const rivals = (await openLinksTo(books, link)).filter((rival) => rival.id !== id);
   requireFree(rivals);
@@ -43,7 +56,7 @@ export async function decideLink(
     earlier.map((holder) => holder.userId),
   );
   tell(books, link, 'Terminal linked', 'is linked. Its takings are paid into your balance at 00:30.');
-  return saveLink(books, link, {
+  await saveLink(books, link, {
     status: 'active',
     linkedAt: books.now,
     firstDay: earlier.length === 0 ? EARLIEST_DAY : books.today,

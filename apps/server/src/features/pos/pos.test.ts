@@ -12,6 +12,7 @@ import {
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { fileForm, linkTerminal, requestTerminal, sendSale, workbookOf } from '../../testing/pos-driver.ts';
 import { TEST_SECRETS, type TestCustomer, type TestStaff } from '../../testing/sandbox-driver.ts';
+import { secondApproval } from '../../testing/second-approval.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
 const server = useTestServer();
@@ -59,6 +60,22 @@ describe('links', () => {
     expect(await refusalOf(linkTerminal(owner, await server.staff('support')))).toMatchObject({
       code: 'forbidden',
     });
+  });
+
+  test('in live mode the owner is confirmed by two people', async () => {
+    const [owner, second] = [await server.customer(), await server.staff()];
+    const params = { id: (await requestTerminal(owner)).id };
+    server.context.settings.mode = 'live';
+    onTestFinished(() => void (server.context.settings.mode = 'sandbox'));
+
+    const asked = await staff.api('POST /ops/v1/pos/terminals/:id/decision', {
+      params,
+      body: { approve: true },
+    });
+    expect(asked.status).toBe('pending_link');
+    expect(await refusalOf(secondApproval(staff, asked))).toMatchObject({ code: 'forbidden' });
+    await secondApproval(second, asked);
+    expect((await owner.api('GET /v1/pos/terminals/:id', { params })).status).toBe('active');
   });
 
   test('a day goes to its last holder, earlier days to the first, and a gap to nobody', async () => {

@@ -6,6 +6,7 @@ import { eraseTerminals, exportPos, posBlockers } from './customer-data.ts';
 import { customerRoutes } from './customer-routes.ts';
 import { importRoutes } from './imports/import-routes.ts';
 import { fileApproval } from './imports/lifecycle.ts';
+import { linkApproval } from './links.ts';
 import { makeSandboxSale, receiveSale } from './live-sales.ts';
 import { posSchema } from './schema.ts';
 import { settleTerminals } from './settle.ts';
@@ -28,7 +29,7 @@ export const pos: Feature = {
       return DONE;
     }),
   ],
-  approvals: [fileApproval],
+  approvals: [fileApproval, linkApproval],
   dueWork: [settleTerminals],
   audits: POS_CHECKS,
   queues: [

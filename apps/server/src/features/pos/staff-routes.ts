@@ -2,12 +2,13 @@ import type { OwnedPosTerminal, PosTerminal } from '@naira/contract';
 import { fullName, parseSerial } from '@naira/rules';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
+import { propose } from '../../operations/approvals.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import type { Context } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { anyOf } from '../../platform/database/tables.ts';
 import { type Route, type StaffMember, route } from '../../platform/http/route.ts';
-import { decideLink, endLink } from './links.ts';
+import { declineLink, endLink, linkApproval, requireWaiting } from './links.ts';
 import type { TerminalRow } from './schema.ts';
 import { listDays } from './takings.ts';
 import { presentTerminal, presentTerminals, readTerminal } from './terminal-rows.ts';
@@ -42,11 +43,18 @@ export const staffRoutes: Route[] = [
   route('GET /ops/v1/pos/terminals/:id/days', async ({ db }, { params, query }) =>
     listDays(db, await readTerminal(db, params), query),
   ),
-  route('POST /ops/v1/pos/terminals/:id/decision', (context, { staff, params: { id }, body }) => {
-    const action = body.approve ? 'Confirmed a POS terminal' : 'Declined a POS terminal';
-    return actOnLink(context, staff, { id, action, reason: body.note ?? '' }, (books) =>
-      decideLink(books, id, body),
-    );
+  route('POST /ops/v1/pos/terminals/:id/decision', async (context, { staff, params: { id }, body }) => {
+    const { approve, note: reason = '' } = body;
+    if (!approve) {
+      const entry = { id, action: 'Declined a POS terminal', reason };
+      const declined = await actOnLink(context, staff, entry, (books) => declineLink(books, id, reason));
+      return { ...declined, approvalId: null };
+    }
+    const { userId, terminalId } = requireWaiting(await readTerminal(context.db, { id }));
+    const summary = `Link POS terminal ${terminalId} to the customer, who is then paid its takings`;
+    const proposal = { userId, subject: id, summary, reason, payload: { id } };
+    const approvalId = await propose(context, staff, linkApproval, proposal);
+    return { ...(await presentTerminal(context, await readTerminal(context.db, { id }))), approvalId };
   }),
   route('POST /ops/v1/pos/terminals/:id/unlink', (context, { staff, params: { id }, body: { reason } }) =>
     actOnLink(context, staff, { id, action: 'Unlinked a POS terminal', reason }, (books) =>
