@@ -1,16 +1,18 @@
 import { expect, jest, test } from '@jest/globals';
 import { naira } from '@naira/rules';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { PIN, refuse } from '../../testing/fake-server';
+import { PIN, USER, homeOf, refuse } from '../../testing/fake-server';
 import { enterPin, openApp, press } from '../../testing/phone';
 import { NEW_FILING, keepDraft, readDraft } from './drafts';
 import { STEP } from './use-filing-form';
 
 test('a draft reopens at its step, is filed on the terms shown, and outlives a refusal', async () => {
   const submit = jest.fn((_request: { body: object }) => refuse('maintenance'));
+  const home = homeOf(USER);
   await openApp(
     {},
     {
+      'GET /v1/home': () => ({ ...home, wallet: { ...home.wallet, balanceKobo: naira(20_000) } }),
       'GET /v1/cac/filings': () => ({ items: [], nextCursor: null }),
       'GET /v1/pos/terminals': () => ({ items: [] }),
       'POST /v1/cac/filings': submit,

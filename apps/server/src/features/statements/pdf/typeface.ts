@@ -19,7 +19,7 @@ interface Shaped {
   operands: string;
 }
 
-export interface Typeface {
+interface Typeface {
   shape(text: string): Shaped;
   /** In the current fill colour, with its baseline at `y`. */
   draw(text: Shaped, size: number, x: number, y: number): void;
