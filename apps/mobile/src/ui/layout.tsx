@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTextScale } from '../device/text-scale';
 import { SPACE, type Space, useColors } from './theme';
 
 const ALIGNMENTS = { start: 'flex-start', center: 'center', end: 'flex-end', stretch: 'stretch' } as const;
@@ -50,6 +51,20 @@ export function Row({ wrap, style, ...props }: BoxProps & { wrap?: boolean }): R
       style={[{ flexDirection: 'row', flexWrap: wrap ? 'wrap' : 'nowrap' }, style]}
       {...props}
     />
+  );
+}
+
+/** Whether text is so large that what stands side by side should stand one under another. */
+export function useIsLargeText(): boolean {
+  return useTextScale() > 1.3;
+}
+
+/** Children side by side, or one under another when text is large. */
+export function Pair({ align, justify, ...props }: BoxProps): ReactNode {
+  return useIsLargeText() ? (
+    <Stack {...props} />
+  ) : (
+    <Row align={align ?? 'center'} justify={justify} {...props} />
   );
 }
 

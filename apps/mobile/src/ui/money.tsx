@@ -1,6 +1,7 @@
 import { type Kobo, formatNaira } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useTextScale } from '../device/text-scale';
 import { Text, type TextProps } from './text';
 import { COLUMN_WIDTH, SPACE, TYPE } from './theme';
 
@@ -24,7 +25,8 @@ export function Money({
   style,
   ...props
 }: MoneyProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const text = (direction ? SIGNS[direction] : '') + formatNaira(amountKobo);
   const color = props.color ?? (direction === 'in' ? 'action' : 'text');
   const shared: TextProps = { ...props, variant, color };
@@ -43,7 +45,7 @@ export function Money({
     );
   }
   const roomPerDigit = (Math.min(width, COLUMN_WIDTH) - 4 * SPACE.lg) / (text.length - 2);
-  const fontSize = Math.min(TYPE[variant].fontSize * fontScale, roomPerDigit / DIGIT_WIDTH);
+  const fontSize = Math.min(TYPE[variant].fontSize * textScale, roomPerDigit / DIGIT_WIDTH);
   return (
     <Text
       {...shared}

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 import { IconButton } from './button';
 import { Icon, IconTile, type IconType } from './icon';
-import { Row, Stack } from './layout';
+import { Row, Stack, useIsLargeText } from './layout';
 import { type Ink, Text } from './text';
 import { LIGHT, SPACE, type Tone, useColors } from './theme';
 import { copyText } from './toast';
@@ -17,8 +17,10 @@ interface ListRowProps {
   tone?: Tone;
   /** In place of the icon, such as an `Avatar`. */
   leading?: ReactNode;
-  /** A row that can be pressed shows a chevron unless it has this. */
+  /** A figure or status, which goes under the title when text is large. It takes the chevron's place. */
   trailing?: ReactNode;
+  /** A switch or icon, which always stays at the side. It takes the chevron's place. */
+  control?: ReactNode;
   /** Cuts the title and subtitle to one line each. */
   isCompact?: boolean;
   onPress?: PressHandler;
@@ -31,13 +33,16 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  control,
   isCompact,
   onPress,
 }: ListRowProps): ReactNode {
-  const numberOfLines = isCompact ? 1 : undefined;
+  const isLargeText = useIsLargeText();
+  const numberOfLines = isCompact && !isLargeText ? 1 : undefined;
+  const hasChevron = onPress && trailing === undefined && control === undefined;
   const content = (
     <>
-      {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
+      {leading ?? (icon && !isLargeText && <IconTile icon={icon} tone={tone} />)}
       <Stack gap="none" grow>
         <Text variant="strong" numberOfLines={numberOfLines}>
           {title}
@@ -47,8 +52,10 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && <Row>{trailing}</Row>}
       </Stack>
-      {trailing === undefined ? onPress && <Icon icon={ChevronRight} color="secondary" /> : trailing}
+      {!isLargeText && trailing}
+      {hasChevron ? <Icon icon={ChevronRight} color="secondary" /> : control}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -82,7 +89,7 @@ export function SwitchRow({ title, subtitle, icon, value, onChange, disabled }: 
       {...thumb}
     />
   );
-  return <ListRow title={title} subtitle={subtitle} icon={icon} trailing={control} />;
+  return <ListRow title={title} subtitle={subtitle} icon={icon} control={control} />;
 }
 
 export interface Detail {
@@ -98,17 +105,24 @@ export function DetailRows({
 }: {
   rows: readonly (Detail | false | null | undefined | '')[];
 }): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <Stack>
       {rows.map(
         (row, index) =>
           typeof row === 'object' &&
           row && (
-            <Row key={index} align="start" testID={`detail-${row.label}`}>
-              <Text color="secondary" style={styles.label}>
+            <Row
+              key={index}
+              align="start"
+              wrap={isLargeText}
+              style={styles.detail}
+              testID={`detail-${row.label}`}
+            >
+              <Text color="secondary" style={isLargeText ? styles.labelAbove : styles.label}>
                 {row.label}
               </Text>
-              <Text variant="strong" color={row.color} align="right" grow selectable>
+              <Text variant="strong" color={row.color} align={isLargeText ? 'left' : 'right'} grow selectable>
                 {row.value}
               </Text>
               {row.canCopy && (
@@ -138,6 +152,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   control: { minHeight: 26, minWidth: 46 },
+  detail: { rowGap: 0 },
+  labelAbove: { width: '100%' },
   label: { maxWidth: '55%', flexShrink: 0 },
   copy: { margin: -SPACE.md, marginLeft: -SPACE.lg },
 });

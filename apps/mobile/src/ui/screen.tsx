@@ -113,12 +113,14 @@ function OfflineBanner(): ReactNode {
   );
 }
 
+/** The customer's own Back: a button, a swipe or the browser's. A form that is done moves on by other actions. */
+const WAYS_BACK = ['GO_BACK', 'POP', 'RESET'];
+
 function useDiscardQuestion(hasUnsavedInput: boolean): void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   usePreventRemove(hasUnsavedInput, ({ data: { action } }) => {
-    // Only the customer's own Back asks. A form that is done moves on by itself.
-    if (action.type !== 'GO_BACK' && action.type !== 'POP') return navigation.dispatch(action);
+    if (!WAYS_BACK.includes(action.type)) return navigation.dispatch(action);
     void confirm({
       title: 'Leave this form?',
       message: 'What you have typed will be lost.',

@@ -83,6 +83,7 @@ export const RADIUS = { field: 12, card: 16, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 44;
 export const CONTROL_HEIGHT = 52;
 export const COLUMN_WIDTH = 480;
+export const MOST_TEXT_SCALE = 2;
 
 /** What a browser draws with until Inter arrives. */
 const FALLBACK = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';

@@ -3,7 +3,7 @@ import { lagosDay } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useToday } from '../state';
-import { Stack } from './layout';
+import { Stack, useIsLargeText } from './layout';
 import { Money } from './money';
 import { ListRow } from './rows';
 import { StatusBadge } from './status';
@@ -28,19 +28,20 @@ export function TransactionRow({
 }: TransactionRowProps): ReactNode {
   const { counterparty, direction, status, amountKobo, createdAt } = transaction;
   const { label, icon } = lookOf(transaction);
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const today = useToday();
   const wasUndone = status === 'failed' || status === 'reversed';
   return (
     <ListRow
       isCompact
-      icon={width / fontScale < LEAST_WIDTH_WITH_ICON ? undefined : icon}
+      icon={width < LEAST_WIDTH_WITH_ICON ? undefined : icon}
       tone={direction === 'in' ? 'success' : 'neutral'}
       title={counterparty.name}
       subtitle={`${label} · ${formatWhen(createdAt, isUnderItsDay ? lagosDay(createdAt) : today)}`}
       onPress={onPress}
       trailing={
-        <Stack gap="none" align="end">
+        <Stack gap="none" align={isLargeText ? 'start' : 'end'}>
           <Money
             amountKobo={amountKobo}
             direction={direction}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useNavigator, useShortcuts } from '../../navigation';
-import { Card, IconTile, Row, SPACE, Text, Touchable } from '../../ui';
+import { Card, IconTile, Row, SPACE, Text, Touchable, useIsLargeText } from '../../ui';
 
 export function QuickActions(): ReactNode {
   const navigator = useNavigator();
-  const width = useWindowDimensions().fontScale > 1.2 ? '50%' : '25%';
+  const width = useIsLargeText() ? '50%' : '25%';
   return (
     <Card>
       <Row gap="none" align="start" wrap style={styles.grid}>

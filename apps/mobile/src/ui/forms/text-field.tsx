@@ -3,10 +3,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
+import { useEnlarged } from '../../device/text-scale';
 import { IconButton } from '../button';
 import { Icon } from '../icon';
 import { Text } from '../text';
-import { FONTS, SPACE, useColors } from '../theme';
+import { FONTS, MOST_TEXT_SCALE, SPACE, useColors } from '../theme';
 import { editAmount } from './edit-amount';
 import { FIELD_LINE, Field, FieldBox, type Labelled } from './field';
 import type { FieldProps } from './use-form';
@@ -58,6 +59,9 @@ export function TextField({
   const [isFocused, setFocused] = useState(false);
   const [isRevealed, setRevealed] = useState(false);
   const isSecret = kind === 'password' || kind === 'newPassword';
+  const mostScale = isLarge ? 1.4 : MOST_TEXT_SCALE;
+  // Below 16, Safari zooms in on a field that is tapped.
+  const size = useEnlarged({ fontSize: isLarge ? 24 : 16 }, mostScale);
   return (
     <Field label={hidesLabel ? undefined : label} hint={hint} error={error}>
       <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
@@ -76,7 +80,7 @@ export function TextField({
             placeholderTextColor={colors.secondary}
             selectionColor={colors.action}
             secureTextEntry={isSecret && !isRevealed}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={mostScale}
             {...KINDS[kind]}
             {...input}
             onChangeText={onChange}
@@ -86,7 +90,7 @@ export function TextField({
               onBlur?.();
             }}
             style={[
-              // Below 16, Safari zooms in on a field that is tapped.
+              size,
               {
                 flex: 1,
                 minWidth: 0,
@@ -94,10 +98,8 @@ export function TextField({
                 paddingVertical: SPACE.md,
                 paddingHorizontal: 0,
                 color: colors.text,
-                fontFamily: FONTS.regular,
-                fontSize: 16,
+                fontFamily: isLarge ? FONTS.semibold : FONTS.regular,
               },
-              isLarge && { fontFamily: FONTS.semibold, fontSize: 24 },
               input.multiline && { minHeight: input.numberOfLines ? 0 : 88, textAlignVertical: 'top' },
             ]}
           />
