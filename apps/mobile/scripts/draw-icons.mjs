@@ -1,4 +1,4 @@
-// Draws the app icon, and the mark that the adaptive icon and splash screen use, into assets/.
+// Draws the app icon, the mark of the adaptive icon and splash screen, and the status bar icon, into assets/.
 import { Buffer } from 'node:buffer';
 import { join } from 'node:path';
 import sharp from 'sharp';
@@ -18,3 +18,4 @@ async function draw(name, ground, scale) {
 
 await draw('icon.png', '#0B3D2E', 1.4);
 await draw('mark.png', 'none', 1);
+await draw('notification.png', 'none', 2.2);

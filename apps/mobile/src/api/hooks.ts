@@ -11,13 +11,21 @@ import {
   useMutation,
   useQuery,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { createContext, useContext, useMemo } from 'react';
 import { api, change } from './client';
+import { whenReadsMayStart } from './launch';
 import { queryClient } from './query-client';
 
 type UntypedCall = <Response>(name: RouteName, request?: AnyRequest) => Promise<Response>;
-const read = api as UntypedCall;
 const write = change as UntypedCall;
+
+async function read<Response>(name: RouteName, request?: AnyRequest): Promise<Response> {
+  await whenReadsMayStart();
+  return (api as UntypedCall)(name, request);
+}
+
+/** False in a tab that is out of sight, whose reads then wait until it is opened again. */
+export const IsInSight = createContext(true);
 
 interface ReadOptions {
   enabled?: boolean;
@@ -58,6 +66,7 @@ export function useApi<Name extends RouteName>(
   return useQuery({
     queryKey: keyOf(name, request),
     queryFn: () => read<ResponseOf<Name>>(name, request),
+    subscribed: useContext(IsInSight),
     ...settingsOf(name, options),
   });
 }
@@ -90,10 +99,27 @@ export function useApiPages<Name extends PagedRouteName>(
     // Null, because that is what the saved cache would turn undefined into.
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
+    subscribed: useContext(IsInSight),
     ...settingsOf(name, options),
   });
   const items = useMemo(() => query.data?.pages.flatMap((page) => page.items) ?? [], [query.data]);
   return { items, query };
+}
+
+interface Listing {
+  pages?: Page<{ id: string }>[];
+  recent?: { id: string }[];
+}
+
+/** What the lists read so far hold under this id, the most recently read first. */
+export function listedItems(id: string): object[] {
+  return queryClient
+    .getQueryCache()
+    .findAll()
+    .sort((one, other) => other.state.dataUpdatedAt - one.state.dataUpdatedAt)
+    .map((query) => query.state.data as Listing | undefined)
+    .flatMap((listing) => listing?.recent ?? listing?.pages?.flatMap((page) => page.items) ?? [])
+    .filter((item) => item.id === id);
 }
 
 /** `change`, for a screen that draws the call's progress or result itself. */

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@naira/rules';
 import { type DehydratedState, dehydrate, hydrate } from '@tanstack/react-query';
 import { readEncrypted, writeEncrypted } from '../state/encrypted-storage';
+import { holdReads } from './launch';
 import { queryClient } from './query-client';
 
 /** Change the name when a response's shape changes, so that old answers are not drawn by new screens. */
@@ -15,6 +16,7 @@ export function restoreCache(): void {
   if (!saved) return;
   hydrate(queryClient, saved);
   void queryClient.invalidateQueries({ refetchType: 'none' });
+  holdReads();
 }
 
 /** Saves shortly after each answer, until the returned function is called. */
@@ -40,7 +42,7 @@ function save(): void {
   });
   // What is in use comes first, so that browsing cannot push out the balance or the kept tokens.
   const inUse = ({ queryHash }: { queryHash: string }): number =>
-    Number(queryClient.getQueryCache().get(queryHash)?.isActive());
+    Number(queryClient.getQueryCache().get(queryHash)?.observers.length !== 0);
   const newest = queries
     .sort((one, other) => inUse(other) - inUse(one) || other.state.dataUpdatedAt - one.state.dataUpdatedAt)
     .slice(0, MOST_SAVED_READS)

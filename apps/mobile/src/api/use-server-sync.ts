@@ -9,7 +9,8 @@ import { keepUser, session } from '../state/session';
 import { walletState } from '../state/wallet';
 import { clientOptions } from './client';
 import { useApi } from './hooks';
-import { refreshEverything, refreshTopics } from './query-client';
+import { catchUp } from './launch';
+import { refreshTopics } from './query-client';
 import { probeServer } from './reachability';
 import { keepCacheSaved } from './saved-cache';
 
@@ -33,7 +34,7 @@ export function useServerSync(): void {
     if (!isSignedIn || !isOnline) return;
     return connectLive({
       ...clientOptions,
-      onConnected: () => void refreshEverything(),
+      onConnected: catchUp,
       onChanged: (topics) => void refreshTopics(topics),
     });
   }, [isSignedIn, isOnline]);

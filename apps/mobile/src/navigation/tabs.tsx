@@ -1,12 +1,23 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import { type ReactNode, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IsInSight } from '../api';
 import { Icon, Text, useColors } from '../ui';
 import { Features, screensOf, useBadgeCount } from './contributions';
 import { ScreenBoundary } from './screen-boundary';
 
 const Tab = createBottomTabNavigator();
 const BAR_HEIGHT = 62;
+
+function TabLayout({ routeKey, children }: { routeKey: string; children: ReactNode }): ReactNode {
+  const isChosen = useNavigationState(({ routes, index }) => routes[index]?.key === routeKey);
+  return (
+    <IsInSight value={isChosen}>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </IsInSight>
+  );
+}
 
 export function Tabs(): ReactNode {
   const colors = useColors();
@@ -17,7 +28,7 @@ export function Tabs(): ReactNode {
     .sort((one, other) => one.order - other.order);
   return (
     <Tab.Navigator
-      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      screenLayout={({ children, route }) => <TabLayout routeKey={route.key}>{children}</TabLayout>}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',

@@ -1,4 +1,4 @@
-import type { Transaction } from '@naira/contract';
+import type { Transaction, TransactionSummary } from '@naira/contract';
 import {
   type Charge,
   ZERO_KOBO,
@@ -11,6 +11,7 @@ import type { ReactNode } from 'react';
 import { SERVER_URL } from '../../device/server-address';
 import {
   Card,
+  type Detail,
   DetailRows,
   Divider,
   IconTile,
@@ -32,7 +33,7 @@ const CUSTOMER_ID_LABELS: Record<string, string> = {
   cable: 'Smartcard',
 };
 
-export function ReceiptHead({ transaction }: { transaction: Transaction }): ReactNode {
+export function ReceiptHead({ transaction }: { transaction: TransactionSummary }): ReactNode {
   const { label, tone, icon } = STATUS_LOOKS[transaction.status];
   return (
     <Stack gap="xs" align="center" testID="receipt-head">
@@ -48,6 +49,30 @@ export function ReceiptHead({ transaction }: { transaction: Transaction }): Reac
   );
 }
 
+export function partyRows(
+  transaction: TransactionSummary,
+  ownerName?: string,
+): (Detail | '' | null | undefined)[] {
+  const { counterparty } = transaction;
+  const isOut = transaction.direction === 'out';
+  return [
+    { label: 'Type', value: lookOf(transaction).label },
+    ownerName && { label: isOut ? 'From' : 'To', value: ownerName },
+    { label: isOut ? 'To' : 'From', value: counterparty.name },
+    counterparty.bankName && { label: 'Bank', value: counterparty.bankName },
+    counterparty.accountNumber && {
+      label: 'Account',
+      value: formatPhone(formatAccountNumber(counterparty.accountNumber)),
+    },
+    counterparty.productName && { label: 'Product', value: counterparty.productName },
+    counterparty.customerName && { label: 'Customer', value: counterparty.customerName },
+  ];
+}
+
+export function dateRow({ createdAt }: TransactionSummary): Detail {
+  return { label: 'Date', value: formatMoment(createdAt) };
+}
+
 interface ReceiptDetailsProps {
   transaction: Transaction;
   canCopy?: boolean;
@@ -56,22 +81,13 @@ interface ReceiptDetailsProps {
 }
 
 export function ReceiptDetails({ transaction, canCopy, ownerName }: ReceiptDetailsProps): ReactNode {
-  const { counterparty, direction, charges, category, customerId, narration, verificationCode } = transaction;
+  const { direction, charges, category, customerId, narration, verificationCode } = transaction;
   const isOut = direction === 'out';
   return (
     <Card>
       <DetailRows
         rows={[
-          { label: 'Type', value: lookOf(transaction).label },
-          ownerName && { label: isOut ? 'From' : 'To', value: ownerName },
-          { label: isOut ? 'To' : 'From', value: counterparty.name },
-          counterparty.bankName && { label: 'Bank', value: counterparty.bankName },
-          counterparty.accountNumber && {
-            label: 'Account',
-            value: formatPhone(formatAccountNumber(counterparty.accountNumber)),
-          },
-          counterparty.productName && { label: 'Product', value: counterparty.productName },
-          counterparty.customerName && { label: 'Customer', value: counterparty.customerName },
+          ...partyRows(transaction, ownerName),
           customerId && {
             label: CUSTOMER_ID_LABELS[category ?? ''] ?? 'Customer ID',
             value: formatPhone(customerId),
@@ -79,7 +95,7 @@ export function ReceiptDetails({ transaction, canCopy, ownerName }: ReceiptDetai
           // A bill's narration only repeats the rows above.
           transaction.type !== 'bill' && narration && { label: 'Narration', value: narration },
           ...chargeRows(isOut && charges.length === 0 ? NO_FEE : charges),
-          { label: 'Date', value: formatMoment(transaction.createdAt) },
+          dateRow(transaction),
           { label: 'Reference', value: transaction.reference, canCopy },
         ]}
       />

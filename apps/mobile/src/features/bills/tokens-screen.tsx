@@ -1,13 +1,25 @@
-import { formatDay } from '@naira/rules';
+import { DAY_MS, formatDay } from '@naira/rules';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useApi } from '../../api';
 import { useNavigator } from '../../navigation';
+import { useNow } from '../../state';
 import { Card, EmptyState, ListRow, Money, QueryView, Screen, Text, lookOf } from '../../ui';
 
 /** Fetches each token as it is delivered, so that it is on the phone even if its receipt was never opened. */
 export function KeepTokens(): null {
-  useApi('GET /v1/tokens');
+  const recent = useApi('GET /v1/home').data?.recent ?? [];
+  const { data: kept, dataUpdatedAt } = useApi('GET /v1/tokens', {}, { enabled: false });
+  const lacksOne = recent.some(
+    ({ id, category, status }) =>
+      (category === 'electricity' || category === 'exam') &&
+      status === 'successful' &&
+      !kept?.items.some((purchase) => purchase.id === id),
+  );
+  // The list is large, so a launch reads it only for a purchase that it lacks, or to catch one that Home never showed.
+  const mayHaveMissed = recent.every(({ createdAt }) => Date.parse(createdAt) > dataUpdatedAt);
+  const isOld = useNow().getTime() - dataUpdatedAt > DAY_MS;
+  useApi('GET /v1/tokens', {}, { enabled: recent.length > 0 && (lacksOne || mayHaveMissed || isOld) });
   return null;
 }
 

@@ -81,7 +81,7 @@ function PayeeList({ title, payees }: { title: string; payees: Payee[] }): React
                 leading={<PayeeAvatar payee={payee} />}
                 title={titleOf(payee)}
                 subtitle={detailOf(payee)}
-                trailing={null}
+                control={null}
                 onPress={() => navigator.open(...formFor(payee))}
               />
             </Stack>

@@ -35,7 +35,7 @@ export function PickerField<Value extends string | number>(props: PickerFieldPro
       title={option.label}
       subtitle={option.detail}
       icon={option.icon}
-      trailing={option.value === value ? <Icon icon={Check} color="action" /> : null}
+      control={option.value === value ? <Icon icon={Check} color="action" /> : null}
       onPress={() => {
         setOpen(false);
         onChange(option.value);
