@@ -13,7 +13,7 @@ export { type FieldProps, type Form, useForm } from './forms/use-form';
 export { useSettled } from './forms/use-settled';
 export { Avatar, Icon, IconTile, type IconType } from './icon';
 export { InfiniteList } from './infinite-list';
-export { Divider, Pair, Row, Stack, useIsLargeText } from './layout';
+export { Divider, Row, Stack, useIsLargeText } from './layout';
 export { LegendList } from './legend-list';
 export { Money } from './money';
 export { NameLookup } from './name-lookup';

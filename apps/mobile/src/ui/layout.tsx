@@ -59,15 +59,6 @@ export function useIsLargeText(): boolean {
   return useTextScale() > 1.3;
 }
 
-/** Children side by side, or one under another when text is large. */
-export function Pair({ align, justify, ...props }: BoxProps): ReactNode {
-  return useIsLargeText() ? (
-    <Stack {...props} />
-  ) : (
-    <Row align={align ?? 'center'} justify={justify} {...props} />
-  );
-}
-
 export function Divider(): ReactNode {
   return <View style={{ height: 1, backgroundColor: useColors().line }} />;
 }
