@@ -13,7 +13,7 @@ const AS_OWNER: Step[] = [
 ];
 
 const transferOf = (amount: string): Step[] => [
-  type('Account number', '0000014579'),
+  type('Account number', '000 001 4579'),
   (page) => pick(page, 'Bank', 'First Bank', 'fbn'),
   type('Amount', amount),
   type('Narration', 'Two crates of eggs'),
@@ -37,10 +37,10 @@ export const JOURNEYS: Record<string, Journey> = {
     'send-pin': ['Confirm', (page) => enterPin(page, DEMO_PIN.slice(0, 2))],
     'new-schedule': [exactly('Close'), 'Schedule or repeat'],
     airtime: [tab('Home'), 'Airtime'],
-    data: [tab('Home'), 'Data'],
+    data: [tab('Home'), 'Data', 'My number'],
     electricity: [tab('Home'), 'Electricity'],
     tokens: ['Tokens and PINs'],
-    cable: [tab('Home'), 'Cable TV'],
+    cable: [tab('Home'), 'Cable TV', /GOtv/],
     betting: [tab('Home'), 'Betting'],
     'exam-pins': [tab('Home'), 'Exam PINs'],
     rewards: [tab('Home'), 'Rewards'],
@@ -69,7 +69,18 @@ export const JOURNEYS: Record<string, Journey> = {
     'terminal-link': [tab('Business'), 'Link a terminal'],
     filing: [tab('Business'), /(BN|RC) ?\d/],
     'filing-new': [tab('Business'), 'New filing'],
-    counter: [tab('Business'), 'Start counter mode'],
+    'filing-business': [
+      type('First choice of name', 'Okafor Drinks'),
+      type('Second choice of name', 'Ada Drinks'),
+      'Continue',
+    ],
+    'filing-people': [
+      type('Nature of business', 'Soft drinks'),
+      type('Business address', '14 Allen Avenue, Ikeja, Lagos'),
+      'Continue',
+    ],
+    'counter-pin': [tab('Business'), 'Start counter mode'],
+    counter: [(page) => enterPin(page, DEMO_PIN), see('Listening')],
   },
   settings: {
     me: [...AS_OWNER, tab('Me')],
@@ -91,6 +102,8 @@ export const JOURNEYS: Record<string, Journey> = {
     'data-copy': [tab('Me'), 'A copy of my data'],
     deletion: [tab('Me'), 'Request data deletion'],
     lock: [(page) => page.goto('/'), see(/^Welcome back/)],
+    'lock-password': ['Password or passkey'],
+    'forgot-pin': [exactly('Close'), 'Forgot PIN'],
   },
   newcomer: {
     welcome: [(page) => page.goto('/'), see('Create account')],

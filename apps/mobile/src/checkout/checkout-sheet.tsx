@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { type AppConfig, refreshEverything } from '../api';
 import { fetchConfig } from '../api/config';
+import { useTextScale } from '../device/text-scale';
 import { useWallet } from '../state';
 import { Button, Notice, SheetFrame } from '../ui';
 import { InDoubt } from './in-doubt';
@@ -35,7 +36,7 @@ export function CheckoutSheet({ payment: first, requote, warnings, close }: Chec
   const [payment, setPayment] = useState(first);
   const [step, setStep] = useState<Step>(() => ({ name: isUnconfirmed(first) ? 'inDoubt' : 'confirm' }));
   const [isRetry, setRetry] = useState(false);
-  const isRoomy = useWindowDimensions().height >= ROOMY_HEIGHT;
+  const isRoomy = useWindowDimensions().height / useTextScale() >= ROOMY_HEIGHT;
   const obstacle = useObstacle(payment.summary, isRetry);
   const balanceKobo = useWallet()?.balanceKobo;
   // The debit can arrive live before the reply does, and must not be taken off twice.

@@ -10,7 +10,13 @@ export interface DayPickerProps {
   min?: Day;
   max?: Day;
   onChange: (day: Day) => void;
-  look: { color: string; accentColor: string; fontFamily: string; fontSize: number };
+  look: {
+    color: string;
+    placeholderColor: string;
+    accentColor: string;
+    fontFamily: string;
+    fontSize?: number;
+  };
   /** Draws the chosen day, on platforms whose picker opens apart from the field. */
   renderButton: (open: () => void) => ReactNode;
 }

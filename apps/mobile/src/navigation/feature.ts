@@ -24,7 +24,6 @@ export interface Shortcut {
   icon: IconType;
   to: Destination;
   order: number;
-  detail?: string;
   /** Names a count in `GET /v1/home`. */
   badge?: string;
 }

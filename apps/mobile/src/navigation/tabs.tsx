@@ -4,6 +4,7 @@ import { type ReactNode, useContext } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IsInSight } from '../api';
 import { Icon, Text, useColors } from '../ui';
+import { FONTS } from '../ui/theme';
 import { Features, screensOf, useBadgeCount } from './contributions';
 import { ScreenBoundary } from './screen-boundary';
 
@@ -33,7 +34,13 @@ export function Tabs(): ReactNode {
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height: BAR_HEIGHT + bottom, paddingTop: 3 },
-        tabBarBadgeStyle: { backgroundColor: colors.danger, color: colors.onAction },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.danger,
+          color: colors.onAction,
+          fontFamily: FONTS.semibold,
+          fontSize: 11,
+          end: -10,
+        },
       }}
     >
       {tabs.map(({ name, component, label, icon, badge }) => (

@@ -78,6 +78,7 @@ interface IconButtonProps {
   onPress: PressHandler;
   color?: Ink;
   size?: number;
+  /** Shows a dot, and is said to screen readers. */
   count?: number;
   disabled?: boolean;
 }
@@ -101,11 +102,7 @@ export function IconButton({
     >
       <Icon icon={icon} size={size} color={color} />
       {count > 0 && (
-        <View style={[styles.count, { backgroundColor: colors.danger }]}>
-          <Text variant="label" color="onAction" allowFontScaling={false} style={styles.countText}>
-            {count > 9 ? '9+' : count}
-          </Text>
-        </View>
+        <View style={[styles.dot, { backgroundColor: colors.danger, borderColor: colors.page }]} />
       )}
     </Touchable>
   );
@@ -124,17 +121,16 @@ const styles = StyleSheet.create({
   },
   small: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
   link: { paddingHorizontal: 0 },
-  grow: { flex: 1, paddingHorizontal: SPACE.sm },
+  grow: { flex: 1, alignSelf: 'stretch', paddingHorizontal: SPACE.sm },
   faded: { opacity: 0.4 },
   iconButton: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center' },
-  count: {
+  dot: {
     position: 'absolute',
-    top: 3,
-    right: 1,
-    minWidth: 18,
-    paddingHorizontal: SPACE.xs,
+    top: 7,
+    right: 7,
+    width: 12,
+    height: 12,
+    borderWidth: 2,
     borderRadius: RADIUS.round,
-    alignItems: 'center',
   },
-  countText: { fontSize: 11 },
 });

@@ -60,7 +60,17 @@ export function Section({
 }): ReactNode {
   return (
     <View>
-      <Row justify="between" style={{ minHeight: TOUCH_TARGET, marginTop: -SPACE.sm, paddingHorizontal: 2 }}>
+      <Row
+        justify="between"
+        wrap
+        style={{
+          minHeight: TOUCH_TARGET,
+          alignContent: 'center',
+          rowGap: 0,
+          marginTop: -SPACE.sm,
+          paddingHorizontal: 2,
+        }}
+      >
         <Text variant="strong" role="heading">
           {title}
         </Text>

@@ -6,7 +6,8 @@ import { Text, type TextProps } from './text';
 import { COLUMN_WIDTH, SPACE, TYPE } from './theme';
 
 /** The width of one of Inter's digits, as a share of the font size. */
-const DIGIT_WIDTH = 0.62;
+const DIGIT_WIDTH = 0.63;
+const KOBO_SIZE = 0.56;
 const SIGNS = { in: '+', out: '−' };
 
 interface MoneyProps extends Omit<TextProps, 'children'> {
@@ -44,7 +45,7 @@ export function Money({
       </Text>
     );
   }
-  const roomPerDigit = (Math.min(width, COLUMN_WIDTH) - 4 * SPACE.lg) / (text.length - 2);
+  const roomPerDigit = (Math.min(width, COLUMN_WIDTH) - 4 * SPACE.lg) / (text.length - 3 * (1 - KOBO_SIZE));
   const fontSize = Math.min(TYPE[variant].fontSize * textScale, roomPerDigit / DIGIT_WIDTH);
   return (
     <Text
@@ -57,7 +58,7 @@ export function Money({
         variant="heading"
         color="secondary"
         allowFontScaling={false}
-        style={{ fontSize: fontSize * 0.56, lineHeight: undefined }}
+        style={{ fontSize: fontSize * KOBO_SIZE, lineHeight: undefined }}
       >
         {text.slice(-3)}
       </Text>

@@ -17,7 +17,7 @@ interface ListRowProps {
   tone?: Tone;
   /** In place of the icon, such as an `Avatar`. */
   leading?: ReactNode;
-  /** A figure or status, which goes under the title when text is large. It takes the chevron's place. */
+  /** Figures or a status, which go under the title when text is large. It takes the chevron's place. */
   trailing?: ReactNode;
   /** A switch or icon, which always stays at the side. It takes the chevron's place. */
   control?: ReactNode;
@@ -52,9 +52,17 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
-        {isLargeText && <Row>{trailing}</Row>}
+        {isLargeText && trailing ? (
+          <Row gap="sm" wrap>
+            {trailing}
+          </Row>
+        ) : null}
       </Stack>
-      {!isLargeText && trailing}
+      {!isLargeText && trailing ? (
+        <Stack gap="none" align="end">
+          {trailing}
+        </Stack>
+      ) : null}
       {hasChevron ? <Icon icon={ChevronRight} color="secondary" /> : control}
     </>
   );
@@ -96,6 +104,8 @@ export interface Detail {
   label: string;
   value: string;
   color?: Ink;
+  /** For a long code that is seldom read. */
+  isQuiet?: boolean;
   canCopy?: boolean;
 }
 
@@ -122,7 +132,13 @@ export function DetailRows({
               <Text color="secondary" style={isLargeText ? styles.labelAbove : styles.label}>
                 {row.label}
               </Text>
-              <Text variant="strong" color={row.color} align={isLargeText ? 'left' : 'right'} grow selectable>
+              <Text
+                variant={row.isQuiet ? 'caption' : 'strong'}
+                color={row.color}
+                align={isLargeText ? 'left' : 'right'}
+                grow
+                selectable
+              >
                 {row.value}
               </Text>
               {row.canCopy && (

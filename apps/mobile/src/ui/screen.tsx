@@ -48,6 +48,9 @@ export function Screen({
   const isTab = useContext(BottomTabBarHeightContext) !== undefined;
   const [hasBack] = useState(() => !isTab && navigation.canGoBack());
   const refresh = usePress(refreshEverything);
+  const [viewHeight, setViewHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const runsUnderFooter = contentHeight > viewHeight + SPACE.lg;
   useDiscardQuestion(hasUnsavedInput);
 
   return (
@@ -75,6 +78,8 @@ export function Screen({
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.content}
+            onLayout={({ nativeEvent }) => setViewHeight(nativeEvent.layout.height)}
+            onContentSizeChange={(_, height) => setContentHeight(height)}
             refreshControl={
               canRefresh ? (
                 <RefreshControl
@@ -91,7 +96,10 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         )}
         {footer ? (
-          <Stack gap="sm" style={styles.footer}>
+          <Stack
+            gap="sm"
+            style={[styles.footer, { borderColor: runsUnderFooter || !scrolls ? colors.line : colors.page }]}
+          >
             {footer}
           </Stack>
         ) : null}
@@ -136,5 +144,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 64, paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingTop: SPACE.sm },
   headerWithBack: { paddingLeft: SPACE.xs },
   content: { flexGrow: 1, gap: SPACE.md, padding: SPACE.lg, paddingTop: SPACE.sm },
-  footer: { padding: SPACE.lg, paddingTop: SPACE.sm },
+  footer: { padding: SPACE.lg, paddingTop: SPACE.md, borderTopWidth: 1 },
 });

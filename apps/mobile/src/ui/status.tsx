@@ -72,7 +72,7 @@ export function Notice({ tone = 'neutral', icon, title, message, children }: Not
             {message}
           </Text>
         ) : null}
-        {children}
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </Stack>
     </Row>
   );
@@ -81,5 +81,6 @@ export function Notice({ tone = 'neutral', icon, title, message, children }: Not
 const styles = StyleSheet.create({
   badge: { paddingHorizontal: SPACE.sm, paddingVertical: 1, borderRadius: RADIUS.round },
   notice: { borderRadius: RADIUS.field, borderWidth: 1, paddingVertical: 10 },
+  actions: { maxWidth: '100%', paddingTop: SPACE.xs, gap: SPACE.xs, alignItems: 'flex-start' },
   noticeIcon: { paddingTop: 1.5 },
 });

@@ -2,7 +2,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconTile, type IconType } from './icon';
-import { Row, Stack } from './layout';
+import { Row, Stack, useIsLargeText } from './layout';
 import { TONE_ICONS } from './status';
 import { Text } from './text';
 import { SPACE, type Tone, useColors } from './theme';
@@ -18,6 +18,7 @@ export interface TimelineEntry {
 
 export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): ReactNode {
   const { line } = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <View role="list">
       {entries.map(({ title, note, time, tone = 'success', icon }, index) => {
@@ -36,8 +37,9 @@ export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): Re
             <Stack gap="none" grow style={!isLast && styles.step}>
               <Text color={tone === 'neutral' ? 'secondary' : 'text'}>{title}</Text>
               {note ? <Text variant="caption">{note}</Text> : null}
+              {time && isLargeText ? <Text variant="caption">{time}</Text> : null}
             </Stack>
-            {time ? (
+            {time && !isLargeText ? (
               <Text variant="caption" style={styles.time}>
                 {time}
               </Text>

@@ -3,7 +3,6 @@ import { lagosDay } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useToday } from '../state';
-import { Stack, useIsLargeText } from './layout';
 import { Money } from './money';
 import { ListRow } from './rows';
 import { StatusBadge } from './status';
@@ -29,7 +28,6 @@ export function TransactionRow({
   const { counterparty, direction, status, amountKobo, createdAt } = transaction;
   const { label, icon } = lookOf(transaction);
   const { width } = useWindowDimensions();
-  const isLargeText = useIsLargeText();
   const today = useToday();
   const wasUndone = status === 'failed' || status === 'reversed';
   return (
@@ -41,7 +39,7 @@ export function TransactionRow({
       subtitle={`${label} · ${formatWhen(createdAt, isUnderItsDay ? lagosDay(createdAt) : today)}`}
       onPress={onPress}
       trailing={
-        <Stack gap="none" align={isLargeText ? 'start' : 'end'}>
+        <>
           <Money
             amountKobo={amountKobo}
             direction={direction}
@@ -50,7 +48,7 @@ export function TransactionRow({
             style={wasUndone && { textDecorationLine: 'line-through' }}
           />
           {status !== 'successful' && <StatusBadge {...STATUS_LOOKS[status]} />}
-        </Stack>
+        </>
       }
     />
   );

@@ -52,19 +52,22 @@ export function ReceiptHead({ transaction }: { transaction: TransactionSummary }
 export function partyRows(
   transaction: TransactionSummary,
   ownerName?: string,
-): (Detail | '' | null | undefined)[] {
+): (Detail | false | '' | null | undefined)[] {
   const { counterparty } = transaction;
   const isOut = transaction.direction === 'out';
   return [
-    { label: 'Type', value: lookOf(transaction).label },
+    {
+      label: 'Type',
+      value: [lookOf(transaction).label, counterparty.productName].filter(Boolean).join(' · '),
+    },
     ownerName && { label: isOut ? 'From' : 'To', value: ownerName },
-    { label: isOut ? 'To' : 'From', value: counterparty.name },
+    // The head names a biller already.
+    transaction.type !== 'bill' && { label: isOut ? 'To' : 'From', value: counterparty.name },
     counterparty.bankName && { label: 'Bank', value: counterparty.bankName },
     counterparty.accountNumber && {
       label: 'Account',
       value: formatPhone(formatAccountNumber(counterparty.accountNumber)),
     },
-    counterparty.productName && { label: 'Product', value: counterparty.productName },
     counterparty.customerName && { label: 'Customer', value: counterparty.customerName },
   ];
 }
@@ -96,7 +99,7 @@ export function ReceiptDetails({ transaction, canCopy, ownerName }: ReceiptDetai
           transaction.type !== 'bill' && narration && { label: 'Narration', value: narration },
           ...chargeRows(isOut && charges.length === 0 ? NO_FEE : charges),
           dateRow(transaction),
-          { label: 'Reference', value: transaction.reference, canCopy },
+          { label: 'Reference', value: transaction.reference, isQuiet: true, canCopy },
         ]}
       />
       <Divider />

@@ -60,7 +60,7 @@ function Filing({ filing }: { filing: CacFiling }): ReactNode {
   return (
     <>
       <HeroCard gap="xs">
-        <Text color="secondary">{`${CAC_KIND_WORDS[filing.kind].label} · ${FILING_LOOKS[status].label}`}</Text>
+        <Text variant="caption">{`${CAC_KIND_WORDS[filing.kind].label} · ${FILING_LOOKS[status].label}`}</Text>
         <Text variant="title">{cacFilingName(filing)}</Text>
         {registrationNumber ? (
           <Text variant="strong" color="earnings" selectable>

@@ -12,7 +12,9 @@ export function ChatScreen(): ReactNode {
       <Text variant="heading" role="heading">
         Support
       </Text>
-      <Text variant="caption">We never ask for your PIN or a code</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.2}>
+        We never ask for your PIN or a code
+      </Text>
     </Stack>
   );
   const loadEarlier = (): void => {

@@ -9,7 +9,7 @@ import { change, useApi } from '../../api';
 import { useCheckout, usePinPrompt } from '../../checkout';
 import { useNavigator } from '../../navigation';
 import { useWallet } from '../../state';
-import { Button, Card, EmptyState, ListRow, Notice, QueryView, Screen, Section } from '../../ui';
+import { Button, Card, EmptyState, ListRow, Notice, QueryView, Screen, Section, Timeline } from '../../ui';
 import { CLOSING_WARNING } from './closing-warning';
 
 export function DeletionScreen(): ReactNode {
@@ -71,9 +71,9 @@ function Outlook({ outlook: { requestedAt, blockers, payout } }: { outlook: Dele
       )}
       {!payout && blockers.length > 0 && (
         <Section title="Clear these first">
-          {blockers.map(({ message }, index) => (
-            <Notice key={index} tone="pending" message={message} />
-          ))}
+          <Card>
+            <Timeline entries={blockers.map(({ message }) => ({ title: message, tone: 'pending' }))} />
+          </Card>
         </Section>
       )}
     </>

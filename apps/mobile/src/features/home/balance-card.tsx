@@ -31,7 +31,7 @@ export function BalanceCard(): ReactNode {
   return (
     <HeroCard>
       <Stack gap="xs">
-        <Row gap="none" style={styles.labelRow}>
+        <Row gap="none" wrap style={styles.labelRow}>
           <Text variant="caption">{isOnline ? 'Main balance' : 'Last known balance'}</Text>
           <IconButton
             icon={isHidden ? EyeOff : Eye}
@@ -40,7 +40,7 @@ export function BalanceCard(): ReactNode {
             label={isHidden ? 'Show balance' : 'Hide balance'}
             onPress={toggleBalance}
           />
-          <Row grow justify="end">
+          <Row justify="end" style={styles.tag}>
             {isSandbox && <PlayMoney />}
           </Row>
         </Row>
@@ -62,7 +62,7 @@ function Account({ wallet: { accountNumber, accountName, bankName } }: { wallet:
         <Row gap="none" style={styles.account}>
           <Stack gap="none" grow>
             <Text variant="caption">{bankName}</Text>
-            <Text variant="strong" selectable testID="account-number">
+            <Text variant="strong" maxFontSizeMultiplier={1.6} selectable testID="account-number">
               {formatAccountNumber(accountNumber)}
             </Text>
           </Stack>
@@ -89,5 +89,6 @@ function Account({ wallet: { accountNumber, accountName, bankName } }: { wallet:
 // Icon buttons are larger than they look, so their rows give the difference back.
 const styles = StyleSheet.create({
   labelRow: { marginVertical: -SPACE.md },
+  tag: { flexGrow: 1 },
   account: { marginVertical: -SPACE.xs, marginRight: -SPACE.sm },
 });

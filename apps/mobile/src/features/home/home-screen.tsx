@@ -55,8 +55,10 @@ function Greeting({ user }: { user: User }): ReactNode {
     <Row>
       <Avatar name={fullName(user)} />
       <Stack gap="none" grow>
-        <Text variant="caption">Good {hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening'}</Text>
-        <Text variant="heading" role="heading" numberOfLines={1}>
+        <Text variant="caption" maxFontSizeMultiplier={1.3}>
+          Good {hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening'}
+        </Text>
+        <Text variant="heading" role="heading" maxFontSizeMultiplier={1.3} numberOfLines={1}>
           {user.firstName}
         </Text>
       </Stack>

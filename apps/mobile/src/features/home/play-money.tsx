@@ -31,7 +31,7 @@ export function PlayMoney(): ReactNode {
         onPress={() => setOpen(true)}
         style={{ minHeight: 44, justifyContent: 'center' }}
       >
-        <StatusBadge label="Sandbox" tone="pending" icon={Plus} />
+        <StatusBadge label="Sandbox" tone="neutral" icon={Plus} />
       </Touchable>
       <Sheet
         isOpen={isOpen}

@@ -85,7 +85,6 @@ export const identity: Feature = {
       {
         group: 'Security',
         label: 'Freeze my money',
-        detail: 'Stop all payments at once',
         icon: Snowflake,
         to: ['Freeze'],
         order: 10,
@@ -94,7 +93,6 @@ export const identity: Feature = {
       {
         group: 'Security',
         label: 'Sign-in and unlock',
-        detail: 'Password, passkeys, biometrics',
         icon: KeyRound,
         to: ['SignInMethods'],
         order: 30,

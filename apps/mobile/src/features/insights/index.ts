@@ -15,7 +15,6 @@ export const insights: Feature = {
       {
         group: 'Money',
         label: 'Monthly insight',
-        detail: 'Where your money went',
         icon: ChartColumn,
         to: ['Insight'],
         order: 15,

@@ -114,7 +114,7 @@ function Totals({ month }: { month: MonthInsight }): ReactNode {
       </Row>
       <Card isInset gap="sm">
         {others.map(({ label, amountKobo }) => (
-          <Row key={label} justify="between">
+          <Row key={label} justify="between" gap="xs" wrap>
             <Text color="secondary">{label}</Text>
             <Money amountKobo={amountKobo} isHidden={isHidden} testID={label} />
           </Row>

@@ -10,7 +10,18 @@ import type { ReactNode } from 'react';
 import { useApi, useConfig } from '../../api';
 import { useBadgeCount, useNavigator } from '../../navigation';
 import { useIsBalanceHidden, useToday } from '../../state';
-import { Button, Card, ListRow, QueryView, Screen, Section, Skeleton, StatusBadge, Timeline } from '../../ui';
+import {
+  Button,
+  Card,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  Section,
+  Skeleton,
+  StatusBadge,
+  Timeline,
+} from '../../ui';
 import { HeroFigure, HeroNote } from './hero';
 import { LoanCard } from './loan-card';
 import { describeDue, describeRate, nextInstalment } from './wording';
@@ -42,7 +53,7 @@ export function LoansScreen(): ReactNode {
         <ListRow
           icon={Handshake}
           title="Guarantor requests"
-          subtitle="Loans that others ask you to back"
+          subtitle="From people you know"
           trailing={unanswered ? <StatusBadge tone="pending" label={`${unanswered} waiting`} /> : undefined}
           onPress={() => navigator.open('GuarantorRequests')}
         />
@@ -88,18 +99,18 @@ function Overview({ power, loans }: { power: LoanEligibility; loans: Loan[] }): 
       {loans.map((loan) => (
         <LoanCard key={loan.id} loan={loan} />
       ))}
-      {(loans.length === 0 || next || !power.eligible) && (
-        <Checklist power={power} isBorrowing={Boolean(next)} />
+      {(loans.length === 0 || !power.eligible) && <Checklist power={power} isBorrowing={Boolean(next)} />}
+      {next && power.eligible && (
+        <Notice tone="success" message={`You can borrow ${formatNairaShort(power.maxKobo)} more`} />
       )}
     </>
   );
 }
 
 function Checklist({ power, isBorrowing }: { power: LoanEligibility; isBorrowing: boolean }): ReactNode {
-  const ifEligible = isBorrowing ? `You can borrow ${formatNairaShort(power.maxKobo)} more` : 'You qualify';
   const ifNot = isBorrowing ? 'Before you can borrow more' : 'Before you can borrow';
   return (
-    <Section title={power.eligible ? ifEligible : ifNot}>
+    <Section title={power.eligible ? 'You qualify' : ifNot}>
       <Card>
         <Timeline
           entries={power.checks.map(({ isMet, message }) => ({

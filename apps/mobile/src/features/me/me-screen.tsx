@@ -11,6 +11,7 @@ import {
   Button,
   Card,
   Icon,
+  IconTile,
   ListRow,
   Row,
   Screen,
@@ -59,12 +60,12 @@ export function MeScreen(): ReactNode {
           <Card isList>
             {rows
               .filter((row) => row.group === group)
-              .map(({ label, detail, icon, to, badge }) => (
+              .map(({ label, icon, to, badge }) => (
                 <ListRow
                   key={label}
                   title={label}
-                  subtitle={countOf(badge) > 0 ? `${countOf(badge)} new` : detail}
-                  icon={icon}
+                  subtitle={countOf(badge) > 0 ? `${countOf(badge)} new` : undefined}
+                  leading={<IconTile icon={icon} size={32} />}
                   onPress={() => open(...to)}
                 />
               ))}

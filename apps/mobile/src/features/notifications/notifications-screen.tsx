@@ -5,18 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useApiPages } from '../../api';
 import { useMarkRead, useNavigator } from '../../navigation';
 import { useToday } from '../../state';
-import {
-  EmptyState,
-  InfiniteList,
-  Row,
-  SPACE,
-  Screen,
-  Stack,
-  StatusBadge,
-  Text,
-  Touchable,
-  dayHeading,
-} from '../../ui';
+import { EmptyState, InfiniteList, Row, SPACE, Screen, Stack, Text, Touchable, dayHeading } from '../../ui';
 
 export function NotificationsScreen(): ReactNode {
   const pages = useApiPages('GET /v1/notifications');
@@ -54,12 +43,12 @@ function NotificationRow({ item, isNew }: { item: AppNotification; isNew: boolea
   const navigator = useNavigator();
   const content = (
     <Stack gap="xs" style={{ paddingVertical: SPACE.md }} testID="notification">
-      <Row gap="sm">
-        <Text variant="strong" grow>
-          {title}
+      <Row gap="xs" justify="between" wrap>
+        <Text variant="strong">{title}</Text>
+        <Text variant={isNew ? 'label' : 'caption'} color={isNew ? 'action' : 'secondary'}>
+          {isNew && 'New · '}
+          {inLagos(createdAt).toFormat('HH:mm')}
         </Text>
-        {isNew && <StatusBadge label="New" tone="success" icon={Bell} />}
-        <Text variant="caption">{inLagos(createdAt).toFormat('HH:mm')}</Text>
       </Row>
       <Text variant="caption">{text}</Text>
     </Stack>

@@ -52,7 +52,7 @@ function Summary({ takings }: { takings: PosDay }): ReactNode {
   return (
     <>
       <HeroCard gap="xs">
-        <Text color="secondary">{settlement ? 'Net settlement' : 'Card sales'}</Text>
+        <Text variant="caption">{settlement ? 'Net settlement' : 'Card sales'}</Text>
         <Money variant="display" amountKobo={settlement?.netKobo ?? takings.salesKobo} />
         <Text variant="caption">
           {settlement ? describePayment(settlement) : countSales(takings.salesCount)}

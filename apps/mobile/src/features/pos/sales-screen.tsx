@@ -14,7 +14,6 @@ import {
   QueryView,
   Screen,
   Section,
-  Stack,
   StatusBadge,
   Text,
 } from '../../ui';
@@ -75,12 +74,12 @@ export function SaleRow({ sale, showsDay }: { sale: PosSale; showsDay?: boolean 
         showsDay ? formatMoment(sale.soldAt) : `${inLagos(sale.soldAt).toFormat('HH:mm')} · RRN ${sale.rrn}`
       }
       trailing={
-        <Stack gap="xs" align="end">
+        <>
           <Money amountKobo={sale.amountKobo} color={counts ? 'text' : 'secondary'} />
           {!counts && (
             <StatusBadge label={sale.status === 'declined' ? 'Declined' : 'Reversed'} tone="danger" />
           )}
-        </Stack>
+        </>
       }
     />
   );

@@ -68,7 +68,7 @@ function Standing({ terminal }: { terminal: PosTerminal }): ReactNode {
   }
   return (
     <HeroCard gap="xs">
-      <Text color="secondary">Today</Text>
+      <Text variant="caption">Today</Text>
       <Money variant="display" amountKobo={terminal.todayKobo} />
       <Text variant="caption">{countSales(terminal.todayCount)} · settles at 00:30</Text>
     </HeroCard>

@@ -71,7 +71,7 @@ function Terminals({ terminals, knownAtMs }: { terminals: PosTerminal[]; knownAt
     <>
       {terminals.some(({ status }) => status === 'active') && (
         <HeroCard gap="xs">
-          <Text color="secondary">Today's card sales</Text>
+          <Text variant="caption">Today's card sales</Text>
           <Money
             variant="display"
             amountKobo={sumKobo(terminals.map((terminal) => terminal.todayKobo))}

@@ -4,19 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { primeApi, useApiPages } from '../../api';
 import { useNavigator } from '../../navigation';
 import { useToday } from '../../state';
-import {
-  Button,
-  Card,
-  Chart,
-  ListRow,
-  Money,
-  QueryView,
-  Row,
-  Section,
-  Stack,
-  StatusBadge,
-  Text,
-} from '../../ui';
+import { Button, Card, Chart, ListRow, Money, QueryView, Row, Section, StatusBadge, Text } from '../../ui';
 import { countSales, tellDay } from './wording';
 
 const CHART_DAYS = 14;
@@ -80,10 +68,10 @@ export function Settlements({ id }: { id: string }): ReactNode {
         title={formatDay(takings.day)}
         subtitle={isDisputed ? notice.title : countSales(takings.salesCount)}
         trailing={
-          <Stack gap="xs" align="end">
+          <>
             <Money amountKobo={takings.settlement?.netKobo ?? takings.salesKobo} />
             <StatusBadge {...status} />
-          </Stack>
+          </>
         }
         onPress={() => open(takings)}
       />

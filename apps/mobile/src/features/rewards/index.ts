@@ -14,6 +14,6 @@ export const rewards: Feature = {
   screens: { Rewards: { component: RewardsScreen, path: 'rewards' } },
   shortcuts: {
     quickActions: [shortcut],
-    meRows: [{ ...shortcut, group: 'Money', detail: 'Invite friends and earn' }],
+    meRows: [{ ...shortcut, group: 'Money' }],
   },
 };

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { primeApi } from '../../api';
 import { useNavigator } from '../../navigation';
 import { useToday } from '../../state';
-import { ListRow, Stack, StatusBadge, Text } from '../../ui';
+import { ListRow, StatusBadge, Text } from '../../ui';
 import { SCHEDULE_LOOKS, describeDueDay, hasEnded, iconOf } from './wording';
 
 export function ScheduleRow({
@@ -25,14 +25,14 @@ export function ScheduleRow({
       title={title}
       subtitle={describeTiming(schedule)}
       trailing={
-        <Stack gap="none" align="end">
+        <>
           <Text variant="strong">{formatNairaShort(schedule.amountKobo)}</Text>
           {status === 'active' && nextOn ? (
             <Text variant="caption">{describeDueDay(nextOn, today)}</Text>
           ) : (
             <StatusBadge {...SCHEDULE_LOOKS[status]} />
           )}
-        </Stack>
+        </>
       }
       onPress={() => {
         primeApi('GET /v1/schedules/:id', { params: { id } }, schedule);

@@ -108,6 +108,7 @@ export function SendScreen({ route }: ScreenProps<'SendMoney'>): ReactNode {
       <TextField
         label={bankCode === WALLET_BANK.code ? 'Account or phone number' : 'Account number'}
         kind="digits"
+        placeholder="10 digits"
         {...form.field('accountNumber')}
       />
       <BankField banks={banks} typedNumber={form.values.accountNumber} {...form.field('bankCode')} />

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type IconType } from '../icon';
 import { Row } from '../layout';
 import { SideScroll } from '../side-scroll';
 import { Text } from '../text';
-import { RADIUS, TOUCH_TARGET, useColors } from '../theme';
+import { RADIUS, SPACE, TOUCH_TARGET, useColors } from '../theme';
 import { type PressHandler, Touchable } from '../touchable';
 import { Field, type Labelled } from './field';
 
@@ -27,31 +27,38 @@ export interface ChoiceProps<Value> extends Labelled {
 
 interface ChipProps {
   label: string;
+  /** For screen readers, where the label alone is not enough. */
+  spokenLabel?: string;
   icon?: IconType;
   /** Leave it out for a chip that is a plain shortcut. */
   isSelected?: boolean;
   onPress: PressHandler;
 }
 
-export function Chip({ label, icon, isSelected, onPress }: ChipProps): ReactNode {
+export function Chip({ label, spokenLabel, icon, isSelected, onPress }: ChipProps): ReactNode {
   const colors = useColors();
   const ink = isSelected ? 'action' : 'text';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={spokenLabel}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[
-        styles.chip,
-        isSelected
-          ? { backgroundColor: colors.actionTint, borderColor: colors.action }
-          : { backgroundColor: colors.card, borderColor: colors.fieldLine },
-      ]}
+      style={styles.target}
     >
-      {icon && <Icon icon={icon} size={16} color={ink} />}
-      <Text variant="label" color={ink}>
-        {label}
-      </Text>
+      <View
+        style={[
+          styles.chip,
+          isSelected
+            ? { backgroundColor: colors.actionTint, borderColor: colors.action }
+            : { backgroundColor: colors.card, borderColor: colors.fieldLine },
+        ]}
+      >
+        {icon && <Icon icon={icon} size={16} color={ink} />}
+        <Text variant="label" color={ink}>
+          {label}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -68,7 +75,7 @@ export function Chips<Value extends string | number>({
   scrolls,
 }: ChoiceProps<Value> & { scrolls?: boolean }): ReactNode {
   const chips = (
-    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!scrolls}>
+    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!scrolls} style={styles.lines}>
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -88,11 +95,13 @@ export function Chips<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
+  // The pill is drawn smaller than what can be tapped.
+  target: { maxWidth: '100%', paddingVertical: SPACE.xs },
+  lines: { rowGap: 0 },
   chip: {
-    minHeight: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET - 2 * SPACE.xs,
     minWidth: TOUCH_TARGET,
-    maxWidth: '100%',
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACE.md,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -2,8 +2,9 @@ import { type Day, formatDay } from '@naira/rules';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactNode } from 'react';
 import { DayPicker } from '../../device/day-picker';
+import { useEnlarged } from '../../device/text-scale';
 import { useToday } from '../../state';
-import { FONTS, useColors } from '../theme';
+import { FONTS, MOST_TEXT_SCALE, useColors } from '../theme';
 import { Field, FieldBox, FieldButton, type Labelled } from './field';
 import type { FieldProps } from './use-form';
 
@@ -19,6 +20,7 @@ export function DateField({
 }: FieldProps<Day> & Labelled & { min?: Day; max?: Day }): ReactNode {
   const colors = useColors();
   const today = useToday();
+  const { fontSize } = useEnlarged({ fontSize: 16 }, MOST_TEXT_SCALE);
   return (
     <Field label={label} hint={hint} error={error}>
       <FieldBox hasError={Boolean(error)}>
@@ -29,7 +31,13 @@ export function DateField({
           max={max}
           opensAt={min && today < min ? min : max && today > max ? max : today}
           onChange={onChange}
-          look={{ color: colors.text, accentColor: colors.action, fontFamily: FONTS.regular, fontSize: 16 }}
+          look={{
+            color: colors.text,
+            accentColor: colors.action,
+            placeholderColor: colors.secondary,
+            fontFamily: FONTS.regular,
+            fontSize,
+          }}
           renderButton={(open) => (
             <FieldButton
               label={label}

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Row } from '../layout';
+import { Row, useIsLargeText } from '../layout';
 import { Text } from '../text';
 import { RADIUS, SPACE, TOUCH_TARGET, useColors } from '../theme';
 import { Touchable } from '../touchable';
 import type { ChoiceProps } from './choices';
 import { Field } from './field';
 
-/** One choice among two or three, sharing the width. */
+/** One choice among a few, sharing the width. */
 export function Segmented<Value extends string | number>({
   label,
   hint,
@@ -18,6 +18,7 @@ export function Segmented<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   return (
     <Field label={hidesLabel ? undefined : label} hint={hint} error={error}>
       <Row
@@ -25,6 +26,7 @@ export function Segmented<Value extends string | number>({
         aria-label={label}
         gap="none"
         align="stretch"
+        wrap={isLargeText}
         style={[styles.track, { backgroundColor: colors.line }]}
       >
         {options.map((option) => {
@@ -35,7 +37,11 @@ export function Segmented<Value extends string | number>({
               role="radio"
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isSelected && { backgroundColor: colors.card }]}
+              style={[
+                styles.segment,
+                isLargeText ? styles.fitted : styles.equal,
+                isSelected && { backgroundColor: colors.card },
+              ]}
             >
               <Text
                 variant={isSelected ? 'strong' : 'body'}
@@ -54,8 +60,9 @@ export function Segmented<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { padding: 3, borderRadius: RADIUS.field },
+  equal: { flex: 1 },
+  fitted: { flexGrow: 1, paddingHorizontal: SPACE.md },
   segment: {
-    flex: 1,
     minHeight: TOUCH_TARGET,
     padding: SPACE.xs,
     justifyContent: 'center',

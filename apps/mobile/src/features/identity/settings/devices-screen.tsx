@@ -1,9 +1,10 @@
 import type { KnownDevice } from '@naira/contract';
-import { formatDay, formatMoment } from '@naira/rules';
+import { formatDay } from '@naira/rules';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { change, useApi } from '../../../api';
-import { Button, Card, ListRow, QueryView, Screen, Text, toast, useConfirm } from '../../../ui';
+import { useToday } from '../../../state';
+import { Button, Card, ListRow, QueryView, Screen, Text, formatWhen, toast, useConfirm } from '../../../ui';
 
 export function DevicesScreen(): ReactNode {
   return (
@@ -12,9 +13,11 @@ export function DevicesScreen(): ReactNode {
       <QueryView query={useApi('GET /v1/devices')}>
         {({ items }) => (
           <Card isList>
-            {items.map((device) => (
-              <DeviceRow key={device.id} {...device} />
-            ))}
+            {[...items]
+              .sort((one, other) => Number(other.isCurrent) - Number(one.isCurrent))
+              .map((device) => (
+                <DeviceRow key={device.id} {...device} />
+              ))}
           </Card>
         )}
       </QueryView>
@@ -24,8 +27,9 @@ export function DevicesScreen(): ReactNode {
 
 function DeviceRow({ id, name, isCurrent, lastUsedAt, createdAt }: KnownDevice): ReactNode {
   const confirm = useConfirm();
+  const today = useToday();
   const action = lastUsedAt ? 'Sign out' : 'Forget';
-  const lastSeen = lastUsedAt ? `Last used ${formatMoment(lastUsedAt)}` : 'Logged out';
+  const lastSeen = lastUsedAt ? `Last used: ${formatWhen(lastUsedAt, today)}` : 'Logged out';
 
   async function remove(): Promise<void> {
     const message = 'It will need your password or passkey, and a code, to sign in again.';
