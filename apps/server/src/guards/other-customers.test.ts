@@ -4,7 +4,13 @@ import { beforeAll, describe, expect, test, vi } from 'vitest';
 import { savePasskey } from '../identity/access/credentials.ts';
 import { transact } from '../platform/work.ts';
 import { useDemoWorld } from '../testing/probing/demo-world.ts';
-import { type IdsByTable, exampleRequest, findReachable, sampleIds } from '../testing/probing/examples.ts';
+import {
+  type IdsByTable,
+  arrangedRequest,
+  exampleRequest,
+  findReachable,
+  sampleIds,
+} from '../testing/probing/examples.ts';
 import { type Schema, UNKNOWN_ID, idPathsIn } from '../testing/probing/from-schema.ts';
 import { OWN_THINGS } from '../testing/probing/own-things.ts';
 import { ROUTE_NAMES, paramsOf, specOf, verdictOf } from '../testing/probing/probe.ts';
@@ -28,18 +34,15 @@ beforeAll(async () => {
   ownersIds = await sampleIds(world.context.db, world.owner.id);
 });
 
-async function requestWithOwnThings(name: RouteName, who: TestCustomer) {
-  const [example, own] = [exampleRequest(name), await OWN_THINGS[name]?.(who, world)];
-  return { ...example, ...own, body: { ...(example.body as object), ...own?.body }, token: who.accessToken };
-}
+const requestWithOwnThings = (name: RouteName, who: TestCustomer) =>
+  arrangedRequest(name, world, who, OWN_THINGS[name]);
 
 describe("the owner's id in a path is not found by another customer", () => {
   test.each(routes.filter((name) => paramsOf(name).length > 0))('%s', (name) =>
     world.undoing(async () => {
       const [param = ''] = paramsOf(name);
-      const hasOwnThings = name in OWN_THINGS;
-      const theirs = hasOwnThings ? await requestWithOwnThings(name, world.neighbour) : exampleRequest(name);
-      const ids = hasOwnThings
+      const theirs = await requestWithOwnThings(name, world.neighbour);
+      const ids = OWN_THINGS[name]
         ? [(await requestWithOwnThings(name, world.owner)).params![param]!]
         : await findReachable(world, name, ownersIds);
       expect(ids, 'Give the owner something that this route reaches, in the demo').not.toEqual([]);

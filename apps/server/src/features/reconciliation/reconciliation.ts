@@ -34,7 +34,12 @@ export const reconciliation: Feature = {
       'GET /ops/v1/reconciliation/float',
       async (context) => (await latestFloat(context.db)).result ?? checkFloat(context),
     ),
-    route('POST /ops/v1/reconciliation/float', (context) => checkFloat(context)),
+    route('POST /ops/v1/reconciliation/float', async (context, { staff }) => {
+      await transact(context, (work) =>
+        logStaffAction(work, staff, { action: "Checked the providers' balances" }),
+      );
+      return checkFloat(context);
+    }),
   ],
 };
 

@@ -1,8 +1,10 @@
+import { logStaffAction } from '../../operations/staff-log.ts';
 import type { Feature } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { SIGN_INS_TOPIC } from '../../platform/http/live-socket.ts';
 import { DONE, route } from '../../platform/http/route.ts';
 import { STAFF } from '../../platform/live.ts';
+import { transact } from '../../platform/work.ts';
 import { presentColleague, readMember } from './members.ts';
 import { staffSchema } from './schema.ts';
 import { signInStaff } from './sign-in.ts';
@@ -14,11 +16,14 @@ export const staff: Feature = {
   approvals: STAFF_CHANGES,
   routes: [
     route('POST /ops/v1/auth/sign-in', (context, { body }) => signInStaff(context, body)),
-    route('POST /ops/v1/auth/log-out', async ({ db, live }, request) => {
-      await db.deleteFrom('staffSessions').where('id', '=', request.staff.sessionId).execute();
-      live.publish(STAFF, [SIGN_INS_TOPIC]);
-      return DONE;
-    }),
+    route('POST /ops/v1/auth/log-out', (context, request) =>
+      transact(context, async (work) => {
+        await work.db.deleteFrom('staffSessions').where('id', '=', request.staff.sessionId).execute();
+        logStaffAction(work, request.staff, { action: 'Signed out' });
+        work.changed(STAFF, [SIGN_INS_TOPIC]);
+        return DONE;
+      }),
+    ),
     route('POST /ops/v1/auth/set-up', (context, { body }) => setUpMember(context, body).then(() => DONE)),
     route('POST /ops/v1/auth/password', (context, { staff, body }) =>
       changeStaffPassword(context, staff, body).then(() => DONE),

@@ -15,6 +15,7 @@ describe('a body that cannot be used', () => {
     ['of the wrong type', '{"pin": 1234}', 400, 'pin must be 4 digits'],
     ['poisoned', '{"__proto__": {"pin": "1234"}}', 400, 'could not be read'],
     ['too deep', `{"pin": ${'['.repeat(20_000)}${']'.repeat(20_000)}}`, 413, 'nested more than 12'],
+    ['too wide', JSON.stringify({ pin: Array(2001).fill(0) }), 413, 'more than 2000 values'],
     ['too long', JSON.stringify({ pin: 'x'.repeat(70_000) }), 413, 'at most 64 kB'],
   ])('%s is refused with its cause', async (_kind, body, status, cause) => {
     const headers = {

@@ -35,12 +35,11 @@ export async function serveLiveSocket(server: FastifyInstance, live: Live, gate:
     socket.once('message', (message: Buffer) => {
       clearTimeout(impatience);
       socket.on('message', () => socket.close(POLICY_VIOLATION, 'Only a greeting is expected'));
-      const admit = (): Promise<Listener | void> =>
-        gate
-          .admitListener(tokenIn(message))
-          .catch((error: unknown) =>
-            socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : TRY_AGAIN_LATER),
-          );
+      const admit = (): Promise<Listener | undefined> =>
+        gate.admitListener(tokenIn(message)).catch((error: unknown) => {
+          socket.close(error instanceof Refusal ? LIVE_UNAUTHENTICATED : TRY_AGAIN_LATER);
+          return undefined;
+        });
       void admit().then((listener) => {
         if (!listener || socket.readyState !== socket.OPEN) return;
         stopWaiting();

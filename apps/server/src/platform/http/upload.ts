@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { finished } from 'node:stream/promises';
 import { Refusal } from '@naira/contract';
 import type { FastifyRequest } from 'fastify';
@@ -33,7 +34,10 @@ export async function withUpload(
       if (memory.grow(chunk.length)) chunks.push(chunk);
       else chunks.length = 0;
     });
-    await finished(part.file).catch(() => Promise.reject(missing()));
+    // A file that is too large may never end.
+    await Promise.race([finished(part.file), once(part.file, 'limit')]).catch(() =>
+      Promise.reject(missing()),
+    );
     if (part.file.truncated) throw tooLarge();
     if (!memory.grow(0)) throw new Refusal('busy', 'Too many files are being sent. Try again in a moment.');
     return await use({ name: part.filename, bytes: Buffer.concat(chunks.splice(0)) });

@@ -6,6 +6,8 @@ import { Compile, type Validator } from 'typebox/compile';
 import { Check, Pointer } from 'typebox/value';
 
 const DEEPEST_NESTING = 12;
+/** Explaining a fault walks every value, which for a body full of them takes tens of milliseconds. */
+const MOST_VALUES = 2000;
 
 /** Bodies are never coerced. A query string has only text, so its numbers and booleans are converted. */
 export const compileValidator: FastifySchemaCompiler<TSchema> = ({ schema, httpPart }) => {
@@ -15,7 +17,7 @@ export const compileValidator: FastifySchemaCompiler<TSchema> = ({ schema, httpP
     const isValid = validator.Check(sent);
     const value = isValid ? sent : withoutEmptyOptions(schema, sent);
     const error =
-      findUnstorable(value, '', 0) ??
+      findUnstorable(value, '', 0, { values: 0 }) ??
       (isValid || validator.Check(value) ? undefined : explain(validator, value));
     if (!error) return { value };
     return { error: httpPart === 'params' ? new Refusal('not_found', "We can't find that.") : error };
@@ -42,7 +44,12 @@ function withoutEmptyOptions(schema: TSchema, body: unknown): unknown {
   return fields.some(isLeftOut) ? Object.fromEntries(fields.filter((field) => !isLeftOut(field))) : body;
 }
 
-function findUnstorable(value: unknown, field: string, depth: number): Refusal | undefined {
+function findUnstorable(
+  value: unknown,
+  field: string,
+  depth: number,
+  seen: { values: number },
+): Refusal | undefined {
   if (typeof value === 'string') {
     return isStorableText(value)
       ? undefined
@@ -52,8 +59,11 @@ function findUnstorable(value: unknown, field: string, depth: number): Refusal |
   if (depth >= DEEPEST_NESTING) {
     return new Refusal('too_large', `The request is nested more than ${DEEPEST_NESTING} levels deep.`);
   }
+  seen.values += Array.isArray(value) ? value.length : Object.keys(value).length;
+  if (seen.values > MOST_VALUES)
+    return new Refusal('too_large', `The request has more than ${MOST_VALUES} values.`);
   for (const [key, inner] of Object.entries(value)) {
-    const refusal = findUnstorable(inner, field ? `${field}.${key}` : key, depth + 1);
+    const refusal = findUnstorable(inner, field ? `${field}.${key}` : key, depth + 1, seen);
     if (refusal) return refusal;
   }
   return undefined;

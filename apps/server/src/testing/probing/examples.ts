@@ -2,13 +2,16 @@ import type { RouteName } from '@naira/contract';
 import { sql } from 'kysely';
 import type { Db } from '../../platform/database/tables.ts';
 import { samplePhoto } from '../photos.ts';
+import type { TestCustomer } from '../sandbox-driver.ts';
 import type { DemoWorld } from './demo-world.ts';
 import { type Schema, UNKNOWN_ID, exampleOf } from './from-schema.ts';
 import { type Probe, paramsOf, specOf, verdictOf } from './probe.ts';
 
 const PHOTO = await samplePhoto();
 const SETTLEMENTS = Buffer.from('Terminal ID,Date,Gross,Charges\n2033AB17,2026-12-24,1000,5\n');
-const SALES = Buffer.from('Terminal ID,RRN,Date,Amount\n2033AB17,000011112222,2027-01-05 10:00,1000\n');
+const SALES = Buffer.from(
+  'Terminal ID,RRN,Date Time,Amount,Status\n2033AB17,000011112222,2027-01-05 10:00,1000,Approved\n',
+);
 
 export function exampleFile(name: RouteName): Buffer {
   if (name.endsWith('/settlement-files')) return SETTLEMENTS;
@@ -24,6 +27,23 @@ export function exampleRequest(name: RouteName): Probe {
     body: body && exampleOf(body as Schema),
     file: upload && exampleFile(name),
   };
+}
+
+/** Brings about what a request needs, and answers the parts of it that must differ from the example. */
+export type Arrange = (
+  who: TestCustomer,
+  world: DemoWorld,
+) => Promise<Pick<Probe, 'params'> & { body?: object }>;
+
+export async function arrangedRequest(
+  name: RouteName,
+  world: DemoWorld,
+  who: TestCustomer,
+  arrange?: Arrange,
+): Promise<Probe> {
+  const [example, changes] = [exampleRequest(name), await arrange?.(who, world)];
+  const body = example.body && { ...example.body, ...changes?.body };
+  return { ...example, ...changes, body, token: who.accessToken };
 }
 
 export type IdsByTable = Map<string, string[]>;

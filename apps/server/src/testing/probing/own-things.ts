@@ -5,10 +5,8 @@ import { decideFiling, filingDetails, submitFiling } from '../cac-driver.ts';
 import { photoForm } from '../photos.ts';
 import type { TestCustomer } from '../sandbox-driver.ts';
 import { answerTo } from '../sign-up.ts';
-import type { DemoWorld } from './demo-world.ts';
+import type { Arrange } from './examples.ts';
 import { UNKNOWN_ID } from './from-schema.ts';
-
-type Arrange = (who: TestCustomer, world: DemoWorld) => Promise<{ body: object; params?: { id: string } }>;
 
 async function upload({ api }: TestCustomer, purpose: 'selfie' | 'chat_photo'): Promise<string> {
   return (await api('POST /v1/uploads', { query: { purpose }, form: await photoForm() })).id;

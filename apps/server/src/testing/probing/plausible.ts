@@ -1,4 +1,3 @@
-import { DEFAULT_CONFIG } from '@naira/rules';
 import { DEMO_PASSWORD, DEMO_PIN } from '../../demo/cast.ts';
 
 const PHONES = ['08035550102', '08035550101', '08031230000', '+234 803 555 0104'];
@@ -38,8 +37,6 @@ export const PLAUSIBLE: Record<string, unknown[]> = {
   day: ['2027-01-05'],
   from: ['2026-12-01'],
   to: ['2027-01-06'],
-  baseVersion: [1],
-  config: [{ ...DEFAULT_CONFIG, vault: { yearlyInterestBps: 1100 } }],
   advanceSeconds: [60],
 };
 
