@@ -17,8 +17,9 @@ export const accountRoutes = [
   ),
   route('PUT /v1/me/email', (context, { userId, sessionId, body }) => {
     const email = readTyped('email', body.email);
-    return withPin(context, { userId, sessionId, pin: body.pin }, (books) => {
-      securityAlert(books, userId, 'Email changed', 'Your email address was changed.');
+    return withPin(context, { userId, sessionId, pin: body.pin }, (books, user) => {
+      // To the old address, since the new one may be a thief's.
+      securityAlert(books, userId, 'Email changed', 'Your email address was changed.', { email: user.email });
       return updateCustomer(books, userId, { email });
     });
   }),

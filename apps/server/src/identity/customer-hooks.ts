@@ -9,6 +9,8 @@ declare module '../platform/context.ts' {
     onIdentityGiven?: (books: Books, currentHash: string, allHashes: string[]) => Promise<void>;
     /** Runs in the transaction that verifies a customer's identity. */
     onVerified?: (books: Books, userId: string) => Promise<void>;
+    /** Runs in the transaction of a password reset or an approved identity review, to undo what a thief may have set up. */
+    onRecovered?: (books: Books, userId: string) => Promise<void>;
     /** Money held or owed, which stops a deletion. The wallet is locked. */
     deletionBlockers?: (books: Books, userId: string) => Promise<DeletionBlocker[]>;
     /** Removes or anonymises all that the feature holds on the person, except financial and identity records. */

@@ -1,4 +1,4 @@
-import { notify } from '../operations/notify.ts';
+import { type Notice, notify } from '../operations/notify.ts';
 import type { Work } from '../platform/work.ts';
 
 /** Goes by email too, since whoever made the change may hold the SIM. */
@@ -7,8 +7,8 @@ export function securityAlert(
   userId: string,
   title: string,
   whatHappened: string,
-  mentionedId?: string | null,
+  more?: Pick<Notice, 'mentionedId' | 'email'>,
 ): void {
   const text = `${whatHappened} If that was not you, freeze your Naira Wallet and tell support.`;
-  notify(work, { userId, title, text, mentionedId, channels: ['sms', 'email'] });
+  notify(work, { userId, title, text, channels: ['sms', 'email'], ...more });
 }

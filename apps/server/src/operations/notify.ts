@@ -9,6 +9,8 @@ export interface Notice {
   /** The customer to tell. Someone who is not one yet has only a `phone`. */
   userId?: string;
   phone?: string;
+  /** In place of the customer's own. */
+  email?: string;
   title: string;
   /** Stands alone, since an SMS has no title. */
   text: string;
@@ -33,6 +35,7 @@ export function notify(
     id: newId(work.now),
     userId: userId ?? null,
     phone: notice.phone ?? null,
+    email: notice.email ?? null,
     title: notice.title,
     text: isSecret ? work.context.keys.seal(notice.text) : notice.text,
     isSecret,

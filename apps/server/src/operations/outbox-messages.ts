@@ -14,12 +14,12 @@ const PUSH_TEXT = 'Open Naira Wallet for the details.';
 /** What a notice says on each of `channels`. A channel that the person has no address for is left out. */
 export function messagesFor(
   { keys, settings }: Context,
-  notice: Pick<OutboxRow, 'phone' | 'title' | 'text' | 'isSecret' | 'link' | 'receiptCode'>,
+  notice: Pick<OutboxRow, 'phone' | 'email' | 'title' | 'text' | 'isSecret' | 'link' | 'receiptCode'>,
   channels: readonly Channel[],
   contact: Contact | undefined,
 ): Message[] {
   const text = notice.isSecret ? keys.open(notice.text) : notice.text;
-  const addresses = { sms: notice.phone ?? contact?.phone, email: contact?.email };
+  const addresses = { sms: notice.phone ?? contact?.phone, email: notice.email ?? contact?.email };
   return channels.flatMap((channel): Message[] => {
     if (channel === 'push') {
       const push = { channel, title: notice.title, text: PUSH_TEXT, link: notice.link ?? undefined };

@@ -68,8 +68,9 @@ export interface StaffLogRow {
 export interface OutboxRow {
   id: string;
   userId: string | null;
-  /** Set when it goes to a number other than the customer's own. */
+  /** Each is set when it goes to an address other than the customer's own. */
   phone: string | null;
+  email: string | null;
   title: string;
   text: string;
   /** The text is encrypted, and is shown neither to staff nor in the app. */
@@ -138,6 +139,7 @@ create table outbox (
   id uuid primary key,
   user_id uuid,
   phone text,
+  email text,
   title text not null,
   text text not null,
   is_secret boolean not null,
@@ -154,6 +156,7 @@ create table outbox (
 create index on outbox (user_id, id);
 create index on outbox (mentioned_id) where mentioned_id is not null;
 create index on outbox (phone, id) where phone is not null;
+create index on outbox (email, id) where email is not null;
 create index on outbox (next_attempt_at) where next_attempt_at is not null;
 create index on outbox (id) where failure is not null;
 `;

@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS, addDays, kobo, naira } from '@naira/rules';
 import { describe, expect, test } from 'vitest';
 import { askToDelete, decideDeletion, payOutAndClose, waitingDeletion } from '../../testing/deletions.ts';
+import { secondApproval } from '../../testing/second-approval.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
 const TUNDE = { firstName: 'Tunde', lastName: 'Bakare' };
@@ -152,7 +153,7 @@ describe('with a provider that sends only whole naira', () => {
     expect([await ada.balance(), (await ada.api('GET /v1/me')).frozenBy]).toEqual([0, 'deletion']);
   });
 
-  test('a payout that is returned after the deletion opens a case', async () => {
+  test('a payout that is returned after the deletion opens a case, which two people close by paying the holder', async () => {
     const [tunde, staff] = [
       await server.customer({ ...TUNDE, balanceKobo: naira(3000) }),
       await server.staff(),
@@ -177,5 +178,19 @@ describe('with a provider that sends only whole naira', () => {
       .where('userId', '=', tunde.id)
       .execute();
     expect(JSON.stringify(notices)).not.toMatch(/tunde/i);
+
+    const params = { id: cases.find(({ kind }) => kind === 'returned_after_deletion')!.id };
+    const payHolder = () =>
+      staff.api('POST /ops/v1/cases/:id/payout', { params, body: { reason: 'Paid by hand' } });
+    const heldKobo = async () =>
+      (await staff.api('GET /ops/v1/customers/:id', { params: { id: tunde.id } })).wallet.balanceKobo;
+    const proposed = await payHolder();
+    expect(await refusalOf(secondApproval(staff, proposed))).toMatchObject({ code: 'forbidden' });
+    expect(await heldKobo()).toBe(naira(3000));
+
+    await secondApproval(await server.staff(), proposed);
+    expect(await heldKobo()).toBe(0);
+    expect((await staff.api('GET /ops/v1/cases/:id', { params })).resolution).toContain('Paid ₦3,000.00');
+    expect(await refusalOf(payHolder())).toMatchObject({ code: 'conflict' });
   });
 });

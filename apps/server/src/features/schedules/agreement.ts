@@ -51,7 +51,9 @@ export async function agree(
     );
 
   const what = `${describeTiming(timing)}: ${formatNaira(amountKobo)} to ${name}, next on ${formatDay(nextOn)}.`;
-  securityAlert(books, payer.id, 'Payment scheduled', `You authorised a schedule. ${what}`, payeeId);
+  securityAlert(books, payer.id, 'Payment scheduled', `You authorised a schedule. ${what}`, {
+    mentionedId: payeeId,
+  });
   return { name, holderName, detail, amountKobo, feeKobo, payeeId, ...timing, ...waitingFor(nextOn) };
 }
 

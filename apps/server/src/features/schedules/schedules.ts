@@ -7,6 +7,7 @@ import type { Context, Feature } from '../../platform/context.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import { route } from '../../platform/http/route.ts';
 import { createSchedule, previewSchedule, renewSchedule } from './authorise-schedule.ts';
+import { pauseAllSchedules } from './pause-all.ts';
 import {
   OPEN_STATUSES,
   changeSchedule,
@@ -58,6 +59,7 @@ export const schedules: Feature = {
       return { items };
     }),
   ],
+  onRecovered: pauseAllSchedules,
   erase: eraseSchedules,
   async exportData({ db }, userId) {
     const all = [];

@@ -1,7 +1,9 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@naira/rules';
 import { describe, expect, test } from 'vitest';
+import { transact } from '../../platform/work.ts';
 import { PASSWORD, answerTo, newDevice, newPhone, signIn, signUp } from '../../testing/sign-up.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
+import { savePasskey } from './credentials.ts';
 
 const server = useTestServer();
 
@@ -172,4 +174,41 @@ test('the first PIN is set once, and changing it needs the old one', async () =>
   });
   await api('PUT /v1/pin', { body: { pin: '2580', newPin: '1470' } });
   expect(await api('POST /v1/pin/check', { body: { pin: '1470' } })).toEqual({ done: true });
+});
+
+test('changing the email needs the PIN, and alerts the old address', async () => {
+  const { api, pin, wrongPin, phone } = await server.customer();
+  const before = (await api('GET /v1/me')).email;
+  const change = (body) => api('PUT /v1/me/email', { body: { pin, email: ' Ada@Example.org', ...body } });
+  expect(await refusalOf(change({ pin: wrongPin }))).toMatchObject({ code: 'wrong_pin' });
+  expect(await refusalOf(change({ email: 'ada@' }))).toMatchObject({ field: 'email' });
+  expect((await api('GET /v1/me')).email).toBe(before);
+
+  expect((await change({})).email).toBe('ada@example.org');
+  for (const address of [phone, before])
+    expect((await server.messagesTo(address))[0]).toContain('Your email address was changed');
+});
+
+test('the last passkey can be removed only while there is a password', async () => {
+  // Making a real passkey takes an authenticator, which only the browser tests have.
+  async function withPasskeys(names: string[], password?: string) {
+    const { id, api } = await server.customer({ password });
+    await transact(server.context, async (work) => {
+      for (const name of names)
+        await savePasskey(work, id, { credentialId: id + name, publicKey: 'AA', counter: 0 }, name);
+    });
+    const list = async () => (await api('GET /v1/credentials')).passkeys;
+    const removeFirst = async () =>
+      api('DELETE /v1/credentials/passkeys/:id', { params: { id: (await list())[0].id } });
+    return { list, removeFirst };
+  }
+
+  const passwordless = await withPasskeys(['Tecno', 'iPad']);
+  await passwordless.removeFirst();
+  expect(await refusalOf(passwordless.removeFirst())).toMatchObject({ code: 'conflict' });
+  expect(await passwordless.list()).toMatchObject([{ name: 'iPad' }]);
+
+  const withPassword = await withPasskeys(['Tecno'], PASSWORD);
+  await withPassword.removeFirst();
+  expect(await withPassword.list()).toEqual([]);
 });

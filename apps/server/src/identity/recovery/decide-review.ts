@@ -12,11 +12,11 @@ import { STAFF } from '../../platform/live.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { requireOpen } from '../access/sign-in.ts';
 import { readCustomer, updateCustomer } from '../customers.ts';
-import { signOutElsewhere } from '../devices.ts';
 import { alreadyDecided } from '../kyc/checks.ts';
 import type { UserRow } from '../schema.ts';
 import { requireUnusedPhone } from './request-review.ts';
 import type { IdentityReviewRow } from './schema.ts';
+import { shutOutEarlierHolder } from './shut-out.ts';
 
 type NamedReview = IdentityReviewRow &
   Pick<UserRow, 'firstName' | 'lastName' | 'phone'> & { verifiedSelfieId: string | null };
@@ -108,7 +108,7 @@ async function handOver(books: Books, { userId, newPhone, passwordHash }: Identi
     recoveryPinFailCount: 0,
   });
   await books.db.deleteFrom('passkeys').where('userId', '=', userId).execute();
-  await signOutElsewhere(books, userId);
+  await shutOutEarlierHolder(books, userId);
   await closeReviews(books, { userId }, 'Another request for this account was approved.');
   const text =
     'Your Naira Wallet identity review was approved. Sign in with the password that you chose, then set a new PIN.';

@@ -1,4 +1,4 @@
-import { HOUR_MS, naira } from '@naira/rules';
+import { DAY_MS, HOUR_MS, naira } from '@naira/rules';
 import { describe, expect, test } from 'vitest';
 import type { TestCustomer } from '../../testing/sandbox-driver.ts';
 import { secondApproval } from '../../testing/second-approval.ts';
@@ -11,6 +11,7 @@ import {
   signIn,
   signUp,
 } from '../../testing/sign-up.ts';
+import { startTestSchedule } from '../../testing/test-schedules.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
 const server = useTestServer();
@@ -60,6 +61,27 @@ describe('a forgotten password', () => {
     expect(await refusalOf(signIn(server, customer.phone))).toMatchObject({ code: 'wrong_credentials' });
     expect(await (await signIn(server, customer.phone, NEW_PASSWORD))('GET /v1/me')).toMatchObject({
       id: customer.id,
+    });
+  });
+
+  test('pauses their schedules, until the PIN resumes one', async () => {
+    const [customer, other] = [await newCustomer(), await newCustomer()];
+    const [{ id, amountKobo, frequency, startOn }, untouched] = [
+      await startTestSchedule(customer),
+      await startTestSchedule(other),
+    ];
+    const api = server.clientFor((await reset(customer.phone, customer.pin)).accessToken);
+    expect(await server.messagesTo(customer.phone)).toContainEqual(
+      expect.stringContaining('we paused your scheduled'),
+    );
+    expect(await untouched.read()).toMatchObject({ status: 'active' });
+
+    await server.advance(2 * DAY_MS);
+    expect((await api('GET /v1/wallet')).balanceKobo).toBe(naira(10_000));
+    const body = { pin: customer.pin, amountKobo, frequency, startOn };
+    expect(await api('PUT /v1/schedules/:id', { params: { id }, body })).toMatchObject({
+      status: 'active',
+      note: null,
     });
   });
 
@@ -149,6 +171,17 @@ describe('an identity review', () => {
     await review.decide(false);
     expect(await refusalOf(secondApproval(await server.staff(), asked))).toMatchObject({ code: 'conflict' });
     expect(await customer.api('GET /v1/me')).toMatchObject({ phone: customer.phone, hasPin: true });
+  });
+
+  test("pauses their schedules when it is approved, and not on a stranger's asking", async () => {
+    const customer = await newCustomer();
+    const schedule = await startTestSchedule(customer);
+    const review = await ask(customer);
+    expect(await schedule.read()).toMatchObject({ status: 'active' });
+
+    await secondApproval(await server.staff(), await review.decide(true));
+    const api = await signIn(server, customer.phone, NEW_PASSWORD);
+    expect((await api('GET /v1/schedules')).items).toMatchObject([{ status: 'paused', nextOn: null }]);
   });
 
   test('changes nothing when declined', async () => {

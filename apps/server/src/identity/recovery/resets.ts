@@ -15,6 +15,7 @@ import { readTyped } from '../read-typed.ts';
 import type { UserRow } from '../schema.ts';
 import { securityAlert } from '../security-alert.ts';
 import { withSession } from '../sessions.ts';
+import { shutOutEarlierHolder } from './shut-out.ts';
 
 /** Neither rests on the SMS alone, and neither clears a running PIN lock. */
 export const resetRoutes = [
@@ -53,7 +54,7 @@ export const resetRoutes = [
       if (refusal) return refusal;
       await useUpCode(books, challenge);
       await updateCustomer(books, userId, { passwordHash, recoveryPinFailCount: 0 });
-      await signOutElsewhere(books, userId);
+      await shutOutEarlierHolder(books, userId);
       securityAlert(
         books,
         userId,
