@@ -14,6 +14,7 @@ import { pos } from './features/pos/pos.ts';
 import { reconciliation } from './features/reconciliation/reconciliation.ts';
 import { rewards } from './features/rewards/rewards.ts';
 import { sandbox } from './features/sandbox/sandbox.ts';
+import { schedules } from './features/schedules/schedules.ts';
 import { settings } from './features/settings/settings.ts';
 import { staff } from './features/staff/staff.ts';
 import { vault } from './features/vault/vault.ts';
@@ -33,6 +34,7 @@ export const FEATURES: readonly ConsoleFeature[] = [
   pos,
   deletions,
   vault,
+  schedules,
   rewards,
   messages,
   settings,

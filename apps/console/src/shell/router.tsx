@@ -3,9 +3,8 @@ import { Compass, Lock, TriangleAlert } from 'lucide-react';
 import { type ReactNode, Suspense } from 'react';
 import { type DataRouter, createBrowserRouter } from 'react-router';
 import { useStaff } from '../api/session.ts';
-import type { ConsoleFeature, ConsolePage } from '../feature.ts';
+import { type ConsoleFeature, type ConsolePage, mayOpen } from '../feature.ts';
 import { Empty, Loading } from '../ui/states.tsx';
-import { mayOpen } from './may-open.ts';
 import { SignInGate } from './sign-in-gate.tsx';
 
 const lost = (

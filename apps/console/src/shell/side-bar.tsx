@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
 import { useRead } from '../api/hooks.ts';
 import { useStaff } from '../api/session.ts';
-import { type ConsolePage, SECTIONS, useFeatures } from '../feature.ts';
-import { mayOpen } from './may-open.ts';
+import { type ConsolePage, SECTIONS, addressOf, mayOpen, useFeatures } from '../feature.ts';
 import classes from './shell.module.css';
 
 export function SideBar(): ReactNode {
@@ -37,18 +36,17 @@ export function SideBar(): ReactNode {
   );
 }
 
-function PageLink({ path, title, nav }: ConsolePage): ReactNode {
-  const queues =
-    useRead('GET /ops/v1/queues').data?.items.filter(({ name }) => nav?.queues?.includes(name)) ?? [];
-  const count = queues.reduce((sum, queue) => sum + queue.count, 0);
+function PageLink(page: ConsolePage): ReactNode {
+  const { title, nav } = page;
+  const queue = useRead('GET /ops/v1/queues').data?.items.find(({ name }) => name === nav?.queue);
   return (
-    <NavLink to={`/${path.split('/:')[0]}`} className={classes.link}>
+    <NavLink to={addressOf(page)} className={classes.link}>
       {nav && <nav.icon size={16} />}
       {title}
-      {count > 0 && (
+      {queue && queue.count > 0 && (
         <span className={classes.count}>
-          {count}
-          {queues.some(({ hasMore }) => hasMore) && '+'}
+          {queue.count}
+          {queue.hasMore && '+'}
         </span>
       )}
     </NavLink>

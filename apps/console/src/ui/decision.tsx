@@ -1,5 +1,5 @@
 import { Button, Group, Modal, Stack, Text, Textarea } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { getHotkeyHandler, useDisclosure } from '@mantine/hooks';
 import type { StaffRole } from '@naira/contract';
 import { type ReactNode, useState } from 'react';
 import { useAction } from '../api/hooks.ts';
@@ -68,6 +68,7 @@ export function Decision({ label, look = 'plain', size = 'xs', ...props }: Decis
             event.stopPropagation();
             submit();
           }}
+          onKeyDown={getHotkeyHandler([['mod+Enter', submit]])}
         >
           <Stack gap="sm">
             {props.explanation && (

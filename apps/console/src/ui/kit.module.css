@@ -18,7 +18,7 @@
 .split {
   display: grid;
   flex: 1;
-  grid-template-columns: minmax(260px, 340px) minmax(0, 1fr);
+  grid-template-columns: clamp(240px, 28%, 340px) minmax(0, 1fr);
   gap: 16px;
   min-height: 0;
 }
@@ -110,7 +110,7 @@
 }
 .columns {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(300px, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(260px, 100%), 1fr));
   gap: 16px;
 }
 .wideAndNarrow {

@@ -4,6 +4,8 @@ import classes from './kit.module.css';
 
 interface Headed {
   title: ReactNode;
+  /** A badge beside the title. */
+  status?: ReactNode;
   /** One quiet line under the title. */
   hint?: ReactNode;
   actions?: ReactNode;
@@ -33,11 +35,14 @@ export function Columns({ children }: { children: ReactNode }): ReactNode {
   return <div className={classes.columns}>{children}</div>;
 }
 
-function Heading({ order, title, hint, actions }: Headed & { order: 1 | 2 }): ReactNode {
+function Heading({ order, title, status, hint, actions }: Headed & { order: 1 | 2 }): ReactNode {
   return (
     <Group justify="space-between" align="flex-start" gap="xs">
-      <div>
-        <Title order={order}>{title}</Title>
+      <div style={{ flex: '1 1 220px' }}>
+        <Group gap="xs">
+          <Title order={order}>{title}</Title>
+          {status}
+        </Group>
         {hint && (
           <Text component="div" c="dimmed" mt={2}>
             {hint}

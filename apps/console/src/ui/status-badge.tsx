@@ -11,7 +11,7 @@ const USUAL_TONES: [Tone, RegExp][] = [
     'good',
     /^(successful|verified|approved|accepted|active|disbursed|repaid|settled|paid|completed|resolved)$/,
   ],
-  ['waiting', /^(pending|waiting|awaiting|open|submitted|query)|review$/],
+  ['waiting', /^(pending|waiting|awaiting|open|submitted|query|held)|review$/],
   ['bad', /^(failed|reversed|rejected|declined|overdue|frozen)$/],
 ];
 

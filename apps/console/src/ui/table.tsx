@@ -1,44 +1,46 @@
 import { Button, Center, Table } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Pages } from '../api/hooks.ts';
+import { type Column, alignmentOf, cellOf } from './column.tsx';
 import { Empty, Loaded } from './states.tsx';
-
-export interface Column<Row> {
-  title: string;
-  cell: (row: Row) => ReactNode;
-  /** Right for money and counts. */
-  align?: 'right';
-}
 
 interface TableProps<Row> {
   columns: Column<Row>[];
   /** What to say when there are no rows. */
-  empty: string;
+  empty?: string;
+  /** A last row, in bold. */
+  total?: Row;
 }
 
-export function DataTable<Row>({ rows, columns, empty }: TableProps<Row> & { rows: Row[] }): ReactNode {
+export function DataTable<Row>({
+  rows,
+  columns,
+  empty = 'None',
+  total,
+}: TableProps<Row> & { rows: Row[] }): ReactNode {
   if (rows.length === 0) return <Empty title={empty} />;
+  const cellsOf = (row: Row): ReactNode =>
+    columns.map((column) => (
+      <Table.Td key={column.title} ta={alignmentOf(column)}>
+        {cellOf(column, row)}
+      </Table.Td>
+    ));
   return (
     <Table highlightOnHover verticalSpacing={7} style={{ overflowWrap: 'break-word' }}>
       <Table.Thead>
         <Table.Tr>
-          {columns.map(({ title, align }) => (
-            <Table.Th key={title} ta={align}>
-              {title}
+          {columns.map((column) => (
+            <Table.Th key={column.title} ta={alignmentOf(column)}>
+              {column.title}
             </Table.Th>
           ))}
         </Table.Tr>
       </Table.Thead>
       <Table.Tbody>
         {rows.map((row, index) => (
-          <Table.Tr key={(row as { id?: string }).id ?? index}>
-            {columns.map(({ title, cell, align }) => (
-              <Table.Td key={title} ta={align}>
-                {cell(row)}
-              </Table.Td>
-            ))}
-          </Table.Tr>
+          <Table.Tr key={(row as { id?: string }).id ?? index}>{cellsOf(row)}</Table.Tr>
         ))}
+        {total && <Table.Tr fw={600}>{cellsOf(total)}</Table.Tr>}
       </Table.Tbody>
     </Table>
   );

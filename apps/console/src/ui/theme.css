@@ -27,7 +27,7 @@ body {
   color: var(--secondary);
   font-size: var(--mantine-font-size-xs);
   font-weight: 600;
-  white-space: nowrap;
+  vertical-align: bottom;
 }
 .mantine-Tabs-root {
   --tab-border-color: var(--line);
@@ -36,7 +36,7 @@ body {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;
 }
-td .mantine-Anchor-root:only-child {
+td .mantine-Anchor-root:only-of-type {
   display: inline-block;
   width: max-content;
   max-width: 240px;

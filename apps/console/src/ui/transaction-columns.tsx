@@ -1,20 +1,21 @@
-import { Anchor, Text } from '@mantine/core';
+import { Text } from '@mantine/core';
 import type { TransactionSummary } from '@naira/contract';
-import { Link } from 'react-router';
+import { TRANSACTION_TYPE_LABELS } from '@naira/rules';
+import type { Column } from './column.tsx';
+import { PaymentLink } from './links.tsx';
 import { StatusBadge } from './status-badge.tsx';
-import type { Column } from './table.tsx';
-import { Moment, Money, inWords } from './values.tsx';
+import { Moment, Money } from './values.tsx';
 
 export const TRANSACTION_COLUMNS: Column<TransactionSummary>[] = [
   {
     title: 'When',
     cell: ({ id, createdAt }) => (
-      <Anchor component={Link} to={`/transactions/${id}`}>
+      <PaymentLink id={id}>
         <Moment at={createdAt} />
-      </Anchor>
+      </PaymentLink>
     ),
   },
-  { title: 'Type', cell: ({ type }) => inWords(type) },
+  { title: 'Type', cell: ({ type }) => TRANSACTION_TYPE_LABELS[type] },
   {
     title: 'Other party',
     cell: ({ counterparty, narration }) => (

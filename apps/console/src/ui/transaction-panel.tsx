@@ -1,25 +1,28 @@
 import type { TimelineStep, Transaction } from '@naira/contract';
-import { SECOND_MS } from '@naira/rules';
+import { CHARGE_LABELS, SECOND_MS, TRANSACTION_TYPE_LABELS, describeStep, formatNaira } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useRead } from '../api/hooks.ts';
+import { Copyable } from './copyable.tsx';
 import { Facts } from './facts.tsx';
 import classes from './kit.module.css';
+import { CustomerLink, useSubjectLink } from './links.tsx';
 import { Panel } from './page.tsx';
 import { Loaded } from './states.tsx';
 import { StatusBadge } from './status-badge.tsx';
-import { Timeline, type TimelineEvent } from './timeline.tsx';
-import { CustomerLink, Moment, Money, inWords } from './values.tsx';
+import type { Tone } from './theme.ts';
+import { Timeline } from './timeline.tsx';
+import { Moment, Money } from './values.tsx';
 
-const STEPS: Record<TimelineStep['step'], Pick<TimelineEvent, 'title' | 'tone'>> = {
-  debited: { title: 'Debited from the wallet' },
-  credited: { title: 'Credited to the wallet' },
-  sent: { title: 'Sent to the provider' },
-  checked: { title: 'Checked with the provider', tone: 'neutral' },
-  resent: { title: 'Sent again', tone: 'waiting' },
-  escalated: { title: 'Passed to staff', tone: 'waiting' },
-  delivered: { title: 'Delivered' },
-  refunded: { title: 'Refunded in full', tone: 'bad' },
+const STEP_TONES: Partial<Record<TimelineStep['step'], Tone>> = {
+  checked: 'neutral',
+  resent: 'waiting',
+  escalated: 'waiting',
+  refunded: 'bad',
 };
+
+export function describePayment({ type, amountKobo }: Pick<Transaction, 'type' | 'amountKobo'>): string {
+  return `${TRANSACTION_TYPE_LABELS[type]}, ${formatNaira(amountKobo)}`;
+}
 
 /** One payment with its timeline. The server sends staff no token or exam PIN. */
 export function TransactionPanel({ id }: { id: string }): ReactNode {
@@ -28,21 +31,25 @@ export function TransactionPanel({ id }: { id: string }): ReactNode {
     { params: { id } },
     { pollMs: (answer) => (answer?.transaction.nextCheckAt ? 5 * SECOND_MS : false) },
   );
+  const subjectLink = useSubjectLink();
   return (
     <Loaded query={query}>
       {({ transaction, customer }) => (
-        <Panel
-          title={
-            <>
-              {inWords(transaction.type)} of <Money kobo={transaction.amountKobo} />
-            </>
-          }
-          actions={<StatusBadge status={transaction.status} />}
-        >
+        <Panel title={describePayment(transaction)} status={<StatusBadge status={transaction.status} />}>
           <div className={classes.wideAndNarrow}>
-            <Facts of={{ Customer: <CustomerLink {...customer} />, ...factsOf(transaction) }} />
+            <Facts
+              of={{
+                Customer: <CustomerLink {...customer} />,
+                About: subjectLink(transaction.type, transaction.subjectId),
+                ...factsOf(transaction),
+              }}
+            />
             <Timeline
-              events={transaction.timeline.map(({ step, ...event }) => ({ ...STEPS[step], ...event }))}
+              events={transaction.timeline.map(({ step, ...event }) => ({
+                title: describeStep(step, 'the provider', 'the wallet'),
+                tone: STEP_TONES[step],
+                ...event,
+              }))}
             />
           </div>
         </Panel>
@@ -64,13 +71,15 @@ function factsOf({
     "Biller's number": [transaction.customerId, counterparty.customerName].filter(Boolean).join(' · '),
     Quantity: transaction.quantity,
     ...Object.fromEntries(
-      charges.map(({ kind, amountKobo }) => [inWords(kind), <Money kobo={amountKobo} />]),
+      charges.map(({ kind, amountKobo }) => [CHARGE_LABELS[kind], <Money kobo={amountKobo} />]),
     ),
     Narration: transaction.narration,
     'Why it failed': transaction.failureReason,
     'Next check': nextCheckAt && <Moment at={nextCheckAt} />,
-    Reference: transaction.reference,
-    "Provider's reference": transaction.providerReference,
-    'Receipt code': transaction.verificationCode,
+    Reference: <Copyable value={transaction.reference} />,
+    "Provider's reference": transaction.providerReference && (
+      <Copyable value={transaction.providerReference} />
+    ),
+    'Receipt code': <Copyable value={transaction.verificationCode} />,
   };
 }

@@ -1,8 +1,7 @@
-import { Anchor } from '@mantine/core';
+import { Text } from '@mantine/core';
 import { DAY_MS, HOUR_MS, type Kobo, MINUTE_MS, formatMoment, formatNaira } from '@naira/rules';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { serverNow } from '../api/client.ts';
 
 /** `under_review` as `Under review`. */
@@ -50,10 +49,14 @@ function shortDuration(ms: number): string {
   return ms < 2 * DAY_MS ? `${Math.floor(ms / HOUR_MS)} h` : `${Math.floor(ms / DAY_MS)} d`;
 }
 
-export function CustomerLink({ id, name }: { id: string; name: string }): ReactNode {
+/** A value with a quiet line beneath it. */
+export function Noted({ note, children }: { note: ReactNode; children: ReactNode }): ReactNode {
   return (
-    <Anchor component={Link} to={`/customers/${id}`}>
-      {name}
-    </Anchor>
+    <>
+      {children}
+      <Text size="xs" c="dimmed" style={{ overflowWrap: 'anywhere' }}>
+        {note}
+      </Text>
+    </>
   );
 }

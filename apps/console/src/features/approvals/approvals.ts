@@ -9,7 +9,7 @@ export const approvals: ConsoleFeature = {
       title: 'Approvals',
       role: 'operations',
       Component: ApprovalsPage,
-      nav: { section: 'Queues', icon: UserRoundCheck, queues: ['approvals'] },
+      nav: { section: 'Queues', icon: UserRoundCheck, queue: 'approvals' },
     },
   ],
 };

@@ -1,6 +1,7 @@
 import { Briefcase } from 'lucide-react';
 import type { ConsoleFeature } from '../../feature.ts';
-import { CustomerFilings, FilingsPage } from './filing-lists.tsx';
+import { CustomerFilings } from './customer-filings.tsx';
+import { FilingsPage } from './filings-page.tsx';
 
 export const cac: ConsoleFeature = {
   pages: [
@@ -8,8 +9,9 @@ export const cac: ConsoleFeature = {
       path: 'cac/:id?',
       title: 'CAC filings',
       Component: FilingsPage,
-      nav: { section: 'Queues', icon: Briefcase, queues: ['cac'] },
+      nav: { section: 'Queues', icon: Briefcase, queue: 'cac' },
     },
   ],
   customerPanels: [{ title: 'CAC', Component: CustomerFilings }],
+  subjects: { cac_fee: { title: 'The filing', pathOf: (id) => `/cac/${id}` } },
 };

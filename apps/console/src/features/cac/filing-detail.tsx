@@ -6,13 +6,14 @@ import { api } from '../../api/client.ts';
 import { useRead } from '../../api/hooks.ts';
 import { useHasRole } from '../../api/session.ts';
 import { Facts } from '../../ui/facts.tsx';
+import { CustomerLink, PaymentLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { PrivateImage } from '../../ui/private-file.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import type { Tone } from '../../ui/theme.ts';
 import { Timeline } from '../../ui/timeline.tsx';
-import { CustomerLink, Money, inWords } from '../../ui/values.tsx';
+import { Money, inWords } from '../../ui/values.tsx';
 import { Decisions } from './decisions.tsx';
 
 const STEP_TONES: Partial<Record<CacStatus, Tone>> = { query: 'waiting', rejected: 'bad' };
@@ -52,7 +53,7 @@ function Particulars({ filing }: { filing: StaffCacFiling }): ReactNode {
   return (
     <Panel
       title={cacFilingName(filing)}
-      hint={<StatusBadge status={filing.status} />}
+      status={<StatusBadge status={filing.status} />}
       actions={<Decisions filing={filing} />}
     >
       <Facts
@@ -64,8 +65,16 @@ function Particulars({ filing }: { filing: StaffCacFiling }): ReactNode {
           'Second choice': secondChoice,
           Nature: filing.natureOfBusiness,
           Address: filing.address,
-          'Fee paid': <Money kobo={filing.feeKobo} />,
-          Refunded: filing.status === 'rejected' && <Money kobo={filing.refundKobo} />,
+          'Fee paid': (
+            <PaymentLink id={filing.feeTransactionId}>
+              <Money kobo={filing.feeKobo} />
+            </PaymentLink>
+          ),
+          Refunded: filing.status === 'rejected' && (
+            <PaymentLink id={filing.refundTransactionId}>
+              <Money kobo={filing.refundKobo} />
+            </PaymentLink>
+          ),
         }}
       />
     </Panel>

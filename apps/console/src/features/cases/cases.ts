@@ -1,6 +1,7 @@
 import { LifeBuoy } from 'lucide-react';
 import type { ConsoleFeature } from '../../feature.ts';
-import { CasesPage, CustomerCases } from './cases-page.tsx';
+import { CasesPage } from './cases-page.tsx';
+import { CustomerCases } from './customer-cases.tsx';
 import {
   LateSuccess,
   LowFloat,
@@ -16,7 +17,7 @@ export const cases: ConsoleFeature = {
       path: 'cases/:id?',
       title: 'Cases',
       Component: CasesPage,
-      nav: { section: 'Queues', icon: LifeBuoy, queues: ['cases'] },
+      nav: { section: 'Queues', icon: LifeBuoy, queue: 'cases' },
     },
   ],
   customerPanels: [{ title: 'Cases', Component: CustomerCases }],

@@ -94,7 +94,7 @@ export function LowFloat({ item }: { item: Case }): ReactNode {
       item={item}
       advice="Fund the account from the provider's dashboard. This closes at the next balance check."
     >
-      <Button component={Link} to="/reconciliation" variant="default">
+      <Button component={Link} to="/reconciliation" variant="default" size="xs">
         See the balances
       </Button>
     </NextStep>

@@ -5,6 +5,7 @@ import { formatPhone } from '@naira/rules';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../api/client.ts';
 import { useRead } from '../../api/hooks.ts';
+import { Copyable } from '../../ui/copyable.tsx';
 import { Decision } from '../../ui/decision.tsx';
 import { Facts } from '../../ui/facts.tsx';
 import { Panel } from '../../ui/page.tsx';
@@ -39,7 +40,7 @@ export function SuspenseCase({ item }: { item: Case }): ReactNode {
                 Sender: deposit.senderName,
                 "Sender's bank": deposit.senderBank,
                 Narration: deposit.narration,
-                "Provider's reference": deposit.providerReference,
+                "Provider's reference": <Copyable value={deposit.providerReference} />,
               }}
             />
           )}

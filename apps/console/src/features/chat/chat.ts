@@ -9,7 +9,7 @@ export const chat: ConsoleFeature = {
       path: 'chats/:id?',
       title: 'Chats',
       Component: InboxPage,
-      nav: { section: 'Queues', icon: MessagesSquare, queues: ['chats'] },
+      nav: { section: 'Queues', icon: MessagesSquare, queue: 'chats' },
     },
   ],
   customerPanels: [{ title: 'Chat', Component: Conversation }],

@@ -2,8 +2,8 @@ import { Group } from '@mantine/core';
 import type { ChatThread } from '@naira/contract';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api/hooks.ts';
-import { ListDetail, useFilter } from '../../ui/list-detail.tsx';
-import { Page } from '../../ui/page.tsx';
+import { useFilter } from '../../ui/filters.tsx';
+import { QueuePage } from '../../ui/queue-page.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { Age } from '../../ui/values.tsx';
 import { Conversation } from './conversation.tsx';
@@ -18,15 +18,16 @@ const EMPTY = {
 export function InboxPage(): ReactNode {
   const [view, filter] = useFilter('view', ['waiting', 'mine', 'open', 'closed']);
   return (
-    <Page title="Chats" actions={filter}>
-      <ListDetail
-        path="/chats"
-        pages={usePages('GET /ops/v1/chats', { query: { view } })}
-        empty={EMPTY[view]}
-        row={rowOf}
-        detail={(id) => <Conversation customerId={id} />}
-      />
-    </Page>
+    <QueuePage
+      title="Chats"
+      hint="Replying takes a chat that nobody has."
+      filters={filter}
+      path="/chats"
+      pages={usePages('GET /ops/v1/chats', { query: { view } })}
+      empty={EMPTY[view]}
+      row={rowOf}
+      detail={(id) => <Conversation customerId={id} />}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import { Button, Text } from '@mantine/core';
 import type { ChatMessage } from '@naira/contract';
-import { formatNaira } from '@naira/rules';
 import { ReceiptText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client.ts';
 import { PrivateImage } from '../../ui/private-file.tsx';
+import { describePayment } from '../../ui/transaction-panel.tsx';
 import { Moment, inWords } from '../../ui/values.tsx';
 import classes from './chat.module.css';
 
@@ -25,7 +25,7 @@ export function Message({
           leftSection={<ReceiptText size={14} />}
           onClick={() => onPayment(transaction.id)}
         >
-          {inWords(transaction.type)} of {formatNaira(transaction.amountKobo)}
+          {describePayment(transaction)}
         </Button>
       )}
       {photoId && (

@@ -3,9 +3,9 @@ import { formatPhone } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client.ts';
 import { useAction, useRead } from '../../api/hooks.ts';
+import { CustomerLink } from '../../ui/links.tsx';
 import { ErrorNotice } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { CustomerLink } from '../../ui/values.tsx';
 import classes from './chat.module.css';
 
 /** `upToId` is the newest message on screen, so that closing never buries one that the agent has not seen. */

@@ -1,19 +1,16 @@
-import { Group, SimpleGrid, Stack, Tabs } from '@mantine/core';
+import { SimpleGrid } from '@mantine/core';
 import type { ResponseOf } from '@naira/contract';
-import { hasRole } from '@naira/contract/client';
-import { formatDay, formatMoment, formatPhone, fullName } from '@naira/rules';
+import { formatDay, fullName } from '@naira/rules';
 import type { ReactNode } from 'react';
-import { useNavigate, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { useRead } from '../../api/hooks.ts';
-import { useStaff } from '../../api/session.ts';
-import { useFeatures } from '../../feature.ts';
-import { Facts } from '../../ui/facts.tsx';
 import { Figure } from '../../ui/figure.tsx';
-import { Columns, Page, Panel } from '../../ui/page.tsx';
+import { Page } from '../../ui/page.tsx';
 import { Loaded, Notice } from '../../ui/states.tsx';
-import { StatusBadge } from '../../ui/status-badge.tsx';
-import { CustomerLink, Money } from '../../ui/values.tsx';
+import { Money } from '../../ui/values.tsx';
 import { Adjust, Freeze } from './customer-actions.tsx';
+import { CustomerTabs } from './customer-tabs.tsx';
+import { Profile } from './profile.tsx';
 import { REFRESH_MS } from './refresh.ts';
 
 type Customer = ResponseOf<'GET /ops/v1/customers/:id'>;
@@ -50,7 +47,7 @@ function Story(customer: Customer): ReactNode {
             : FREEZES[user.frozenBy]}
         </Notice>
       )}
-      <SimpleGrid cols={{ base: 2, lg: 4 }}>
+      <SimpleGrid cols={{ base: 2, md: 4 }}>
         <Figure label="Balance">
           <Money kobo={wallet.balanceKobo} />
         </Figure>
@@ -65,78 +62,7 @@ function Story(customer: Customer): ReactNode {
         </Figure>
       </SimpleGrid>
       {!isDeleted && <Profile {...customer} />}
-      <Panels customerId={user.id} />
+      <CustomerTabs customerId={user.id} />
     </Page>
-  );
-}
-
-function Profile({ user, wallet, referrer }: Customer): ReactNode {
-  const pinState = user.pinLockedUntil ? `Locked until ${formatMoment(user.pinLockedUntil)}` : 'Set';
-  return (
-    <Panel>
-      <Columns>
-        <Facts
-          of={{
-            Phone: formatPhone(user.phone),
-            Email: user.email,
-            Account: wallet.accountNumber
-              ? `${wallet.accountNumber} · ${wallet.bankName}`
-              : 'None until verified',
-          }}
-        />
-        <Facts
-          of={{
-            Identity: (
-              <Group gap="xs">
-                <StatusBadge status={user.kycStatus} />
-                {user.bvnLast4 && `ends in ${user.bvnLast4}`}
-              </Group>
-            ),
-            'Identity note': user.kycNote,
-            PIN: user.hasPin ? pinState : 'Not set',
-            Biometrics: user.biometricsEnabled ? 'On' : 'Off',
-          }}
-        />
-        <Facts
-          of={{
-            'Own daily limit':
-              wallet.ownDailyLimitKobo === null ? 'None' : <Money kobo={wallet.ownDailyLimitKobo} />,
-            'Referral code': user.referralCode,
-            'Referred by': referrer && <CustomerLink {...referrer} />,
-          }}
-        />
-      </Columns>
-    </Panel>
-  );
-}
-
-function Panels({ customerId }: { customerId: string }): ReactNode {
-  const { tab } = useParams();
-  const { role } = useStaff();
-  const navigate = useNavigate();
-  const panels = useFeatures()
-    .flatMap((feature) => feature.customerPanels ?? [])
-    .filter((panel) => hasRole(role, panel.role ?? 'support'))
-    .map((panel) => ({ ...panel, slug: panel.title.toLowerCase().replaceAll(' ', '-') }));
-  const open = panels.find(({ slug }) => slug === tab) ?? panels[0];
-  if (!open) return null;
-  return (
-    <Tabs
-      value={open.slug}
-      onChange={(slug) => void navigate(`/customers/${customerId}/${slug}`, { replace: true })}
-    >
-      <Tabs.List>
-        {panels.map(({ slug, title }) => (
-          <Tabs.Tab key={slug} value={slug}>
-            {title}
-          </Tabs.Tab>
-        ))}
-      </Tabs.List>
-      <Tabs.Panel value={open.slug} pt="md">
-        <Stack>
-          <open.Component customerId={customerId} />
-        </Stack>
-      </Tabs.Panel>
-    </Tabs>
   );
 }

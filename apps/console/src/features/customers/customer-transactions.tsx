@@ -1,28 +1,14 @@
 import { NativeSelect } from '@mantine/core';
-import type { TransactionType } from '@naira/contract';
+import { TRANSACTION_TYPE_LABELS } from '@naira/rules';
 import { type ReactNode, useState } from 'react';
 import { usePages } from '../../api/hooks.ts';
-import { useDayFilter } from '../../ui/day-filter.tsx';
+import { useDayFilter } from '../../ui/filters.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/table.tsx';
 import { TRANSACTION_COLUMNS } from '../../ui/transaction-columns.tsx';
 import { REFRESH_MS } from './refresh.ts';
 
-const TYPES: Record<TransactionType | '', string> = {
-  '': 'Every type',
-  credit: 'Credits',
-  transfer: 'Transfers',
-  bill: 'Bills',
-  vault_in: 'Into savings',
-  vault_out: 'Out of savings',
-  loan_disbursal: 'Loans paid out',
-  loan_repay: 'Loan repayments',
-  commission: 'Commissions',
-  pos_settlement: 'POS settlements',
-  cac_fee: 'CAC fees',
-  refund: 'Refunds',
-  adjustment: 'Adjustments',
-};
+const TYPES = { '': 'Every type', ...TRANSACTION_TYPE_LABELS };
 
 export function CustomerTransactions({ customerId }: { customerId: string }): ReactNode {
   const [type, setType] = useState<keyof typeof TYPES>('');

@@ -1,26 +1,26 @@
-import { Anchor } from '@mantine/core';
 import type { FoundCustomer, ResponseOf } from '@naira/contract';
 import { formatPhone } from '@naira/rules';
 import { Search, SearchX } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link, Navigate, useSearchParams } from 'react-router';
+import { Navigate, useSearchParams } from 'react-router';
 import { useRead } from '../../api/hooks.ts';
+import type { Column } from '../../ui/column.tsx';
+import { TextLink } from '../../ui/links.tsx';
 import { Page, Panel } from '../../ui/page.tsx';
 import { Empty, Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { type Column, DataTable } from '../../ui/table.tsx';
+import { DataTable } from '../../ui/table.tsx';
 import { TRANSACTION_COLUMNS } from '../../ui/transaction-columns.tsx';
-import { CustomerLink, Money } from '../../ui/values.tsx';
 
 const HINT =
   'Use a whole phone number, account number, email, reference or receipt code, or the start of a name.';
 
 const COLUMNS: Column<FoundCustomer>[] = [
-  { title: 'Name', cell: ({ id, name }) => <CustomerLink id={id} name={name} /> },
+  { title: 'Name', customer: (customer) => customer },
   { title: 'Phone', cell: ({ phone }) => formatPhone(phone) },
   { title: 'Account', cell: ({ accountNumber }) => accountNumber },
   { title: 'Identity', cell: ({ kycStatus }) => <StatusBadge status={kycStatus} /> },
-  { title: 'Balance', align: 'right', cell: ({ balanceKobo }) => <Money kobo={balanceKobo} /> },
+  { title: 'Balance', money: ({ balanceKobo }) => balanceKobo },
 ];
 
 export function SearchPage(): ReactNode {
@@ -56,20 +56,20 @@ function Results({
           title="Customers"
           hint={hasMoreCustomers && 'There are more. Add another name, or use a phone number.'}
         >
-          <DataTable rows={customers} columns={COLUMNS} empty="" />
+          <DataTable rows={customers} columns={COLUMNS} />
         </Panel>
       )}
       {transactions.length > 0 && (
         <Panel title="Transactions">
-          <DataTable rows={transactions} columns={TRANSACTION_COLUMNS} empty="" />
+          <DataTable rows={transactions} columns={TRANSACTION_COLUMNS} />
         </Panel>
       )}
       {cases.length > 0 && (
         <Panel title="Cases">
           {cases.map(({ id, summary }) => (
-            <Anchor key={id} component={Link} to={`/cases/${id}`}>
+            <TextLink key={id} to={`/cases/${id}`}>
               {summary}
-            </Anchor>
+            </TextLink>
           ))}
         </Panel>
       )}

@@ -1,17 +1,18 @@
 import { Group, Stack, Text } from '@mantine/core';
-import type { Dashboard } from '@naira/contract';
+import type { Dashboard, ResponseOf } from '@naira/contract';
 import { MINUTE_MS, SECOND_MS } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { serverNow } from '../../api/client.ts';
 import { usePages, useRead } from '../../api/hooks.ts';
-import { useFeatures } from '../../feature.ts';
+import { useStaff } from '../../api/session.ts';
+import { addressOf, mayOpen, useFeatures } from '../../feature.ts';
 import { Panel } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { PagedTable } from '../../ui/table.tsx';
 import { TRANSACTION_COLUMNS } from '../../ui/transaction-columns.tsx';
-import { Age, Money, inWords } from '../../ui/values.tsx';
-import { Bars } from './bars.tsx';
+import { Age, Money } from '../../ui/values.tsx';
+import { type Bar, Bars } from './bars.tsx';
 
 export function PendingAges({ pendingAges }: Dashboard): ReactNode {
   const bars = pendingAges.map(({ age, count, amountKobo }) => ({
@@ -27,18 +28,22 @@ export function PendingAges({ pendingAges }: Dashboard): ReactNode {
 }
 
 export function QueueSizes(): ReactNode {
+  const staff = useStaff();
   const pages = useFeatures().flatMap((feature) => feature.pages ?? []);
-  const titleOf = (name: string): string =>
-    pages.find(({ nav }) => nav?.queues?.join() === name)?.title ?? inWords(name);
+  const barsOf = ({ items }: ResponseOf<'GET /ops/v1/queues'>): Bar[] =>
+    pages.flatMap((page) =>
+      items
+        .filter(({ name }) => page.nav?.queue === name)
+        .map((queue) => ({
+          ...queue,
+          label: page.title,
+          to: mayOpen(staff, page) ? addressOf(page) : undefined,
+        })),
+    );
   return (
     <Panel title="Queues" hint="Waiting for staff">
       <Loaded query={useRead('GET /ops/v1/queues')}>
-        {({ items }) => (
-          <Bars
-            bars={items.map((queue) => ({ ...queue, label: titleOf(queue.name) }))}
-            colour="var(--good)"
-          />
-        )}
+        {(queues) => <Bars bars={barsOf(queues)} colour="var(--good)" />}
       </Loaded>
     </Panel>
   );

@@ -1,8 +1,11 @@
 import { Box, Text } from '@mantine/core';
+import { formatCount } from '@naira/rules';
 import { Fragment, type ReactNode } from 'react';
+import { TextLink } from '../../ui/links.tsx';
 
-interface Bar {
+export interface Bar {
   label: string;
+  to?: string;
   count: number;
   hasMore?: boolean;
   note?: ReactNode;
@@ -24,9 +27,9 @@ export function Bars({ bars, colour }: { bars: Bar[]; colour: string }): ReactNo
         flex: 1,
       }}
     >
-      {bars.map(({ label, count, hasMore, note }) => (
+      {bars.map(({ label, to, count, hasMore, note }) => (
         <Fragment key={label}>
-          <Text>{label}</Text>
+          <Text>{to ? <TextLink to={to}>{label}</TextLink> : label}</Text>
           <Box h={8} bdrs={4} bg="var(--neutral-tint)">
             <Box h={8} bdrs={4} bg={colour} w={`${(100 * count) / scale}%`} />
           </Box>
@@ -34,7 +37,7 @@ export function Bars({ bars, colour }: { bars: Bar[]; colour: string }): ReactNo
             {note}
           </Text>
           <Text ta="right" className="digits" c={count ? undefined : 'dimmed'}>
-            {count.toLocaleString('en')}
+            {formatCount(count)}
             {hasMore && '+'}
           </Text>
         </Fragment>

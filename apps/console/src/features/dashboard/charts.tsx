@@ -1,26 +1,11 @@
-import '@mantine/charts/styles.css';
 import { AreaChart, BarChart, LineChart } from '@mantine/charts';
 import type { Dashboard } from '@naira/contract';
-import { KOBO_PER_NAIRA, formatNaira, inLagos, kobo } from '@naira/rules';
+import { formatShortDay } from '@naira/rules';
 import type { ReactNode } from 'react';
+import { CHART_LOOK, IN_NAIRA } from '../../ui/chart-look.ts';
 import { Panel } from '../../ui/page.tsx';
 
-const COMPACT = new Intl.NumberFormat('en', { notation: 'compact', maximumFractionDigits: 1 });
-const LOOK = {
-  h: 180,
-  gridColor: 'var(--line)',
-  textColor: 'var(--secondary)',
-  tickLine: 'none',
-  strokeDasharray: 0,
-} as const;
-const BY_DAY = { ...LOOK, dataKey: 'label', xAxisProps: { interval: 6 } };
-const IN_NAIRA = {
-  valueFormatter: (amount: number): string => formatNaira(kobo(Math.round(amount))),
-  yAxisProps: {
-    width: 58,
-    tickFormatter: (amount: number): string => `₦${COMPACT.format(amount / KOBO_PER_NAIRA)}`,
-  },
-};
+const BY_DAY = { ...CHART_LOOK, xAxisProps: { interval: 6 } };
 
 /** Of payments with an answer, rounded down so that one failure never reads as 100%. */
 export function successRate({ successful, unpaid }: Dashboard['days'][number]): number | null {
@@ -28,7 +13,7 @@ export function successRate({ successful, unpaid }: Dashboard['days'][number]): 
 }
 
 function labelled(days: Dashboard['days']): Record<string, unknown>[] {
-  return days.map((day) => ({ ...day, label: inLagos(day.day).toFormat('d LLL'), rate: successRate(day) }));
+  return days.map((day) => ({ ...day, label: formatShortDay(day.day), rate: successRate(day) }));
 }
 
 export function VolumeChart({ days }: Dashboard): ReactNode {

@@ -1,6 +1,6 @@
 import { SimpleGrid } from '@mantine/core';
 import type { Dashboard } from '@naira/contract';
-import { SECOND_MS, sumKobo } from '@naira/rules';
+import { SECOND_MS, formatCount, sumKobo } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/hooks.ts';
 import { Figure } from '../../ui/figure.tsx';
@@ -40,7 +40,7 @@ function Today({ days, owed, pendingAges }: Dashboard): ReactNode {
   const rate = successRate(today);
   const pendingCount = pendingAges.reduce((sum, { count }) => sum + count, 0);
   return (
-    <SimpleGrid cols={{ base: 2, lg: 4 }}>
+    <SimpleGrid cols={{ base: 2, md: 4 }}>
       <Figure
         label="Paid out today"
         note={
@@ -53,11 +53,11 @@ function Today({ days, owed, pendingAges }: Dashboard): ReactNode {
       </Figure>
       <Figure
         label="Success rate today"
-        note={`${today.successful.toLocaleString('en')} delivered, ${today.unpaid.toLocaleString('en')} refunded`}
+        note={`${formatCount(today.successful)} delivered, ${formatCount(today.unpaid)} refunded`}
       >
         {rate === null ? '–' : `${rate}%`}
       </Figure>
-      <Figure label="Awaiting the provider" note={`${pendingCount.toLocaleString('en')} pending`}>
+      <Figure label="Awaiting the provider" note={`${formatCount(pendingCount)} pending`}>
         <Money kobo={owed.pendingKobo} />
       </Figure>
       <Figure

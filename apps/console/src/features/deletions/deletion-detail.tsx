@@ -1,16 +1,16 @@
-import { Group } from '@mantine/core';
 import { SECOND_MS, formatDay, formatPhone } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client.ts';
 import { useRead } from '../../api/hooks.ts';
 import { Decision } from '../../ui/decision.tsx';
 import { Facts } from '../../ui/facts.tsx';
+import { CustomerLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { saveFile } from '../../ui/private-file.tsx';
 import { Loaded, Notice } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { TransactionPanel } from '../../ui/transaction-panel.tsx';
-import { CustomerLink, Moment } from '../../ui/values.tsx';
+import { Moment } from '../../ui/values.tsx';
 
 export function DeletionDetail({ id }: { id: string }): ReactNode {
   const query = useRead(
@@ -23,11 +23,19 @@ export function DeletionDetail({ id }: { id: string }): ReactNode {
       {({ userId, customerName, phone, status, payoutId, requestedAt, decidedAt, sealedUntil, blockers }) => (
         <>
           <Panel
-            title={<CustomerLink id={userId} name={customerName} />}
-            actions={<StatusBadge status={status} />}
+            title="Request for deletion"
+            status={<StatusBadge status={status} />}
+            actions={
+              status === 'waiting' ? (
+                <Decisions id={id} isBlocked={blockers.length > 0} />
+              ) : (
+                sealedUntil && <OpenSealedRecord id={id} />
+              )
+            }
           >
             <Facts
               of={{
+                Customer: <CustomerLink id={userId} name={customerName} />,
                 Phone: formatPhone(phone),
                 Requested: <Moment at={requestedAt} />,
                 Decided: decidedAt && <Moment at={decidedAt} />,
@@ -40,10 +48,6 @@ export function DeletionDetail({ id }: { id: string }): ReactNode {
             {status === 'waiting' && blockers.length === 0 && (
               <Notice tone="good">The account is frozen, and no money is held or owed.</Notice>
             )}
-            <Group gap="xs">
-              {status === 'waiting' && <Decisions id={id} isBlocked={blockers.length > 0} />}
-              {sealedUntil && <OpenSealedRecord id={id} />}
-            </Group>
           </Panel>
           {payoutId && status !== 'completed' && <TransactionPanel id={payoutId} />}
         </>
@@ -53,7 +57,7 @@ export function DeletionDetail({ id }: { id: string }): ReactNode {
 }
 
 function Decisions({ id, isBlocked }: { id: string; isBlocked: boolean }): ReactNode {
-  const decide = (approve: boolean, note: string): Promise<unknown> =>
+  const decide = (approve: boolean) => (note: string) =>
     api('POST /ops/v1/deletions/:id/decision', { params: { id }, body: { approve, note } });
   return (
     <>
@@ -64,7 +68,7 @@ function Decisions({ id, isBlocked }: { id: string; isBlocked: boolean }): React
         disabled={isBlocked}
         explanation="This erases the profile, chat, photos and messages for good, and seals the identity record for five years. The log keeps your reason, so leave the customer's name out of it."
         done="Account deleted"
-        decide={(note) => decide(true, note)}
+        decide={decide(true)}
       />
       <Decision
         label="Withdraw request"
@@ -72,7 +76,7 @@ function Decisions({ id, isBlocked }: { id: string; isBlocked: boolean }): React
         explanation="This unfreezes the account."
         reasonLabel="Reason, which the customer will read"
         done="Request withdrawn"
-        decide={(note) => decide(false, note)}
+        decide={decide(false)}
       />
     </>
   );

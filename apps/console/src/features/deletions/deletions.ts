@@ -8,7 +8,7 @@ export const deletions: ConsoleFeature = {
       path: 'deletions/:id?',
       title: 'Deletions',
       Component: DeletionsPage,
-      nav: { section: 'Queues', icon: UserRoundX, queues: ['deletions'] },
+      nav: { section: 'Queues', icon: UserRoundX, queue: 'deletions' },
     },
   ],
 };

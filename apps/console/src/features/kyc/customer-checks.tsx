@@ -1,13 +1,11 @@
-import { Anchor, Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { api } from '../../api/client.ts';
 import { usePages } from '../../api/hooks.ts';
 import { Decision } from '../../ui/decision.tsx';
+import { TextLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
-import { Empty, Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { ShowMore } from '../../ui/table.tsx';
+import { PagedTable } from '../../ui/table.tsx';
 import { Moment } from '../../ui/values.tsx';
 
 export function CustomerChecks({ customerId: id }: { customerId: string }): ReactNode {
@@ -23,21 +21,22 @@ export function CustomerChecks({ customerId: id }: { customerId: string }): Reac
   );
   return (
     <Panel title="Identity checks" actions={returnToReview}>
-      {pages.data?.length === 0 && <Empty title="No checks on file" />}
-      <Loaded query={pages}>
-        {(checks) =>
-          checks.map((check) => (
-            <Group key={check.id} gap="sm">
-              <Anchor component={Link} to={`/kyc/${check.id}`}>
+      <PagedTable
+        pages={pages}
+        empty="No checks on file"
+        columns={[
+          {
+            title: 'Sent',
+            cell: (check) => (
+              <TextLink to={`/kyc/${check.id}`}>
                 <Moment at={check.createdAt} />
-              </Anchor>
-              <StatusBadge status={check.step} />
-              <Text c="dimmed">{check.note}</Text>
-            </Group>
-          ))
-        }
-      </Loaded>
-      <ShowMore pages={pages} />
+              </TextLink>
+            ),
+          },
+          { title: 'Status', cell: ({ step }) => <StatusBadge status={step} /> },
+          { title: 'Note', cell: ({ note }) => note },
+        ]}
+      />
     </Panel>
   );
 }

@@ -1,80 +1,19 @@
-import type { KycReview } from '@naira/contract';
-import { formatDay, formatPhone } from '@naira/rules';
 import type { ReactNode } from 'react';
-import { api } from '../../api/client.ts';
-import { usePages, useRead } from '../../api/hooks.ts';
-import { Decision } from '../../ui/decision.tsx';
-import { Facts } from '../../ui/facts.tsx';
-import { ListDetail } from '../../ui/list-detail.tsx';
-import { Page, Panel } from '../../ui/page.tsx';
-import { Loaded, Notice } from '../../ui/states.tsx';
-import { StatusBadge } from '../../ui/status-badge.tsx';
-import { Age, CustomerLink, Moment } from '../../ui/values.tsx';
-import { Selfie } from './selfie.tsx';
+import { usePages } from '../../api/hooks.ts';
+import { QueuePage } from '../../ui/queue-page.tsx';
+import { Age } from '../../ui/values.tsx';
+import { CheckDetail } from './check-detail.tsx';
 
 export function KycPage(): ReactNode {
   return (
-    <Page title="Identity checks" hint="Those that a person must decide, oldest first.">
-      <ListDetail
-        path="/kyc"
-        pages={usePages('GET /ops/v1/kyc')}
-        row={({ name, note, createdAt }) => ({ title: name, text: note, aside: <Age since={createdAt} /> })}
-        detail={(id) => <Check id={id} />}
-        empty="Nobody is waiting"
-      />
-    </Page>
-  );
-}
-
-function Check({ id }: { id: string }): ReactNode {
-  return (
-    <Loaded query={useRead('GET /ops/v1/kyc/:id', { params: { id } })}>
-      {(check) => (
-        <>
-          <Panel
-            title={<CustomerLink id={check.userId} name={check.name} />}
-            actions={
-              check.step === 'in_review' ? <Decisions check={check} /> : <StatusBadge status={check.step} />
-            }
-          >
-            {check.note && <Notice>{check.note}</Notice>}
-            <Facts
-              of={{
-                Phone: formatPhone(check.phone),
-                [check.idType?.toUpperCase() ?? 'BVN or NIN']: `Ends in ${check.idLast4}`,
-                'Date of birth': check.birthDate && formatDay(check.birthDate),
-                Sent: <Moment at={check.createdAt} />,
-              }}
-            />
-          </Panel>
-          <Selfie id={check.selfieId} title="Selfie" />
-        </>
-      )}
-    </Loaded>
-  );
-}
-
-function Decisions({ check: { id, name } }: { check: KycReview }): ReactNode {
-  const decide = (approve: boolean) => (note: string) =>
-    api('POST /ops/v1/kyc/:id/decision', { params: { id }, body: { approve, note } });
-  return (
-    <>
-      <Decision
-        label="Reject"
-        look="danger"
-        role="operations"
-        explanation={`${name} will read your reason, and can try again.`}
-        done="Rejected"
-        decide={decide(false)}
-      />
-      <Decision
-        label="Approve"
-        look="main"
-        role="operations"
-        explanation={`${name} gets an account number and the higher limits.`}
-        done="Approved"
-        decide={decide(true)}
-      />
-    </>
+    <QueuePage
+      title="Identity checks"
+      hint="Those that a person must decide, oldest first."
+      path="/kyc"
+      pages={usePages('GET /ops/v1/kyc')}
+      row={({ name, note, createdAt }) => ({ title: name, text: note, aside: <Age since={createdAt} /> })}
+      detail={(id) => <CheckDetail id={id} />}
+      empty="Nobody is waiting"
+    />
   );
 }

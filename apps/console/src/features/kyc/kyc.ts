@@ -10,7 +10,7 @@ export const kyc: ConsoleFeature = {
       path: 'kyc/:id?',
       title: 'Identity checks',
       Component: KycPage,
-      nav: { section: 'Queues', icon: ScanFace, queues: ['kyc'] },
+      nav: { section: 'Queues', icon: ScanFace, queue: 'kyc' },
     },
   ],
   customerPanels: [{ title: 'Identity', Component: CustomerChecks }],

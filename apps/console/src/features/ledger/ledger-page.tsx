@@ -1,13 +1,13 @@
 import { Button, List, Text } from '@mantine/core';
 import type { ResponseOf } from '@naira/contract';
+import type { Kobo } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client.ts';
 import { useAction, useRead } from '../../api/hooks.ts';
-import { useDayFilter } from '../../ui/day-filter.tsx';
+import { useDayFilter } from '../../ui/filters.tsx';
 import { Page, Panel } from '../../ui/page.tsx';
 import { ErrorNotice, Loaded, Notice } from '../../ui/states.tsx';
 import { DataTable } from '../../ui/table.tsx';
-import { Money } from '../../ui/values.tsx';
 
 export function LedgerPage(): ReactNode {
   const [day, dayFilter] = useDayFilter('At the end of');
@@ -32,35 +32,19 @@ function TrialBalance({
   debitKobo,
   creditKobo,
 }: ResponseOf<'GET /ops/v1/ledger/trial-balance'>): ReactNode {
-  const rows: Partial<Record<'name' | 'account' | 'debit' | 'credit', ReactNode>>[] = accounts.map(
-    ({ description, account, side, balanceKobo }) => ({
-      name: description,
-      account,
-      [side]: balanceKobo === 0 ? '–' : <Money kobo={balanceKobo} />,
-    }),
-  );
-  const total = {
-    name: <b>Total</b>,
-    debit: (
-      <b>
-        <Money kobo={debitKobo} />
-      </b>
-    ),
-    credit: (
-      <b>
-        <Money kobo={creditKobo} />
-      </b>
-    ),
-  };
   return (
-    <DataTable
-      rows={[...rows, total] as typeof rows}
-      empty=""
+    <DataTable<{ name: string; account?: string; debit?: Kobo; credit?: Kobo }>
+      rows={accounts.map(({ description, account, side, balanceKobo }) => ({
+        name: description,
+        account,
+        [side]: balanceKobo,
+      }))}
+      total={{ name: 'Total', debit: debitKobo, credit: creditKobo }}
       columns={[
         { title: 'Account', cell: ({ name }) => name },
         { title: 'Code', cell: ({ account }) => <Text c="dimmed">{account}</Text> },
-        { title: 'Debit', align: 'right', cell: ({ debit }) => debit },
-        { title: 'Credit', align: 'right', cell: ({ credit }) => credit },
+        { title: 'Debit', money: ({ debit }) => debit },
+        { title: 'Credit', money: ({ credit }) => credit },
       ]}
     />
   );

@@ -6,8 +6,7 @@ import { usePages, useRead } from '../../api/hooks.ts';
 import { Columns, Page, Panel } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { DataTable, PagedTable } from '../../ui/table.tsx';
-import { CustomerLink, Money } from '../../ui/values.tsx';
-import { LoanLink } from './loan-values.tsx';
+import { BORROWER_COLUMN, LOAN_COLUMN } from './loan-values.tsx';
 import { MoneyBars } from './money-bars.tsx';
 
 export function ArrearsPage(): ReactNode {
@@ -15,17 +14,19 @@ export function ArrearsPage(): ReactNode {
   const overdue = usePages('GET /ops/v1/loans', { query: { status: 'overdue' } });
   return (
     <Page title="Arrears" hint="A loan's arrears are as old as its oldest missed instalment.">
-      <Loaded query={arrears}>{({ bands }) => <ByAge bands={bands} />}</Loaded>
+      <Loaded query={arrears}>
+        {({ bands }) => bands.some(({ loans }) => loans > 0) && <ByAge bands={bands} />}
+      </Loaded>
       <Panel title="Overdue loans">
         <PagedTable
           pages={overdue}
           empty="No loan is overdue"
           columns={[
-            { title: 'Borrower', cell: (loan) => <CustomerLink id={loan.userId} name={loan.borrowerName} /> },
-            { title: 'Loan', cell: (loan) => <LoanLink loan={loan} /> },
-            { title: 'Days late', align: 'right', cell: daysLate },
-            { title: 'Overdue', align: 'right', cell: (loan) => <Money kobo={loan.arrearsKobo} /> },
-            { title: 'Still owed', align: 'right', cell: (loan) => <Money kobo={loan.outstandingKobo} /> },
+            BORROWER_COLUMN,
+            LOAN_COLUMN,
+            { title: 'Days late', count: daysLate },
+            { title: 'Overdue', money: (loan) => loan.arrearsKobo },
+            { title: 'Still owed', money: (loan) => loan.outstandingKobo },
           ]}
         />
       </Panel>
@@ -50,11 +51,11 @@ function ByAge({ bands }: { bands: ArrearsBand[] }): ReactNode {
       <Panel title="By age">
         <DataTable
           rows={rows}
-          empty="No arrears"
+
           columns={[
             { title: 'Late by', cell: ({ label }) => label },
-            { title: 'Loans', align: 'right', cell: ({ loans }) => loans },
-            { title: 'Overdue', align: 'right', cell: ({ arrearsKobo }) => <Money kobo={arrearsKobo} /> },
+            { title: 'Loans', count: ({ loans }) => loans },
+            { title: 'Overdue', money: ({ arrearsKobo }) => arrearsKobo },
           ]}
         />
       </Panel>

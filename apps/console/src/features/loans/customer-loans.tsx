@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { usePages } from '../../api/hooks.ts';
 import { Panel } from '../../ui/page.tsx';
 import { PagedTable } from '../../ui/table.tsx';
-import { CustomerLink, Money } from '../../ui/values.tsx';
-import { LoanBadge, LoanLink } from './loan-values.tsx';
+import { BORROWER_COLUMN, LOAN_COLUMN, LoanBadge } from './loan-values.tsx';
 
 export function CustomerLoans({ customerId }: { customerId: string }): ReactNode {
   const own = usePages('GET /ops/v1/loans', { query: { userId: customerId } });
@@ -16,11 +15,11 @@ export function CustomerLoans({ customerId }: { customerId: string }): ReactNode
           pages={own}
           empty="They have never applied"
           columns={[
-            { title: 'Loan', cell: (loan) => <LoanLink loan={loan} /> },
+            LOAN_COLUMN,
             { title: 'Applied', cell: (loan) => formatDay(loan.createdAt) },
             { title: 'Status', cell: (loan) => <LoanBadge loan={loan} /> },
-            { title: 'Owed', align: 'right', cell: (loan) => <Money kobo={loan.outstandingKobo} /> },
-            { title: 'Overdue', align: 'right', cell: (loan) => <Money kobo={loan.arrearsKobo} /> },
+            { title: 'Owed', money: (loan) => loan.outstandingKobo },
+            { title: 'Overdue', money: (loan) => loan.arrearsKobo },
           ]}
         />
       </Panel>
@@ -29,10 +28,10 @@ export function CustomerLoans({ customerId }: { customerId: string }): ReactNode
           pages={guaranteed}
           empty="They have guaranteed none"
           columns={[
-            { title: 'Loan', cell: (loan) => <LoanLink loan={loan} /> },
-            { title: 'Borrower', cell: (loan) => <CustomerLink id={loan.userId} name={loan.borrowerName} /> },
+            LOAN_COLUMN,
+            BORROWER_COLUMN,
             { title: 'Status', cell: (loan) => <LoanBadge loan={loan} /> },
-            { title: 'Overdue', align: 'right', cell: (loan) => <Money kobo={loan.arrearsKobo} /> },
+            { title: 'Overdue', money: (loan) => loan.arrearsKobo },
           ]}
         />
       </Panel>

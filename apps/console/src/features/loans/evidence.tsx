@@ -1,13 +1,13 @@
-import { Text } from '@mantine/core';
 import type { InflowEvidence, LoanReview } from '@naira/contract';
-import { INFLOW_DAYS, formatDay, formatNaira, inLagos } from '@naira/rules';
+import { INFLOW_DAYS, formatDay, formatNaira, formatShortDay } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { Facts } from '../../ui/facts.tsx';
+import { CustomerLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { DataTable } from '../../ui/table.tsx';
-import { CustomerLink, Money } from '../../ui/values.tsx';
+import { Money, Noted } from '../../ui/values.tsx';
 import { MoneyBars } from './money-bars.tsx';
 
 export function People({ loan }: { loan: LoanReview }): ReactNode {
@@ -19,28 +19,25 @@ export function People({ loan }: { loan: LoanReview }): ReactNode {
     <Panel title="Borrower and guarantors">
       <DataTable
         rows={rows}
-        empty="Nobody"
+
         columns={[
           {
             title: 'Customer',
             cell: ({ userId, guarantor, joinedOn }) => (
-              <>
+              <Noted note={`Joined ${formatDay(joinedOn)}`}>
                 <CustomerLink id={userId} name={guarantor?.guarantorName ?? loan.borrowerName} />
-                <Text size="xs" c="dimmed">
-                  Joined {formatDay(joinedOn)}
-                </Text>
-              </>
+              </Noted>
             ),
           },
           {
             title: 'Answer',
             cell: ({ guarantor }) => (guarantor ? <StatusBadge status={guarantor.status} /> : 'Borrower'),
           },
-          { title: 'Loans repaid', align: 'right', cell: (row) => row.loansRepaid },
-          { title: 'Running', align: 'right', cell: (row) => row.loansRunning },
-          { title: 'Times late', align: 'right', cell: (row) => row.instalmentsMissed },
-          { title: 'Other guarantees', align: 'right', cell: (row) => row.otherGuarantees },
-          { title: 'Overdue', align: 'right', cell: (row) => <Money kobo={row.arrearsKobo} /> },
+          { title: 'Loans repaid', count: (row) => row.loansRepaid },
+          { title: 'Running', count: (row) => row.loansRunning },
+          { title: 'Times late', count: (row) => row.instalmentsMissed },
+          { title: 'Other guarantees', count: (row) => row.otherGuarantees },
+          { title: 'Overdue', money: (row) => row.arrearsKobo },
         ]}
       />
     </Panel>
@@ -70,7 +67,7 @@ export function Inflows({ inflows }: { inflows: InflowEvidence }): ReactNode {
       <MoneyBars
         title="Inflows by day"
         data={inflows.days.map(({ day, ...amounts }) => ({
-          label: inLagos(day).toFormat('d LLL'),
+          label: formatShortDay(day),
           ...amounts,
         }))}
         series={[
@@ -83,8 +80,8 @@ export function Inflows({ inflows }: { inflows: InflowEvidence }): ReactNode {
         empty="No bank credits"
         columns={[
           { title: 'Largest senders', cell: ({ name }) => name },
-          { title: 'Credits', align: 'right', cell: ({ count }) => count },
-          { title: 'Amount', align: 'right', cell: ({ amountKobo }) => <Money kobo={amountKobo} /> },
+          { title: 'Credits', count: ({ count }) => count },
+          { title: 'Amount', money: ({ amountKobo }) => amountKobo },
         ]}
       />
     </Panel>

@@ -5,11 +5,12 @@ import { api, serverNow } from '../../api/client.ts';
 import { useRead } from '../../api/hooks.ts';
 import { Decision } from '../../ui/decision.tsx';
 import { Facts } from '../../ui/facts.tsx';
+import { CustomerLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { Loaded, Notice } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { DataTable } from '../../ui/table.tsx';
-import { CustomerLink, Moment, Money } from '../../ui/values.tsx';
+import { Moment, Money } from '../../ui/values.tsx';
 import { Inflows, People } from './evidence.tsx';
 import { LoanBadge, describeLoan } from './loan-values.tsx';
 
@@ -41,7 +42,7 @@ function Terms({ loan }: { loan: LoanReview }): ReactNode {
   return (
     <Panel
       title={describeLoan(loan)}
-      hint={<LoanBadge loan={loan} />}
+      status={<LoanBadge loan={loan} />}
       actions={isApplication && <Decisions loan={loan} />}
     >
       {loan.obstacles.length > 0 && (
@@ -108,8 +109,8 @@ function Schedule({ loan }: { loan: LoanReview }): ReactNode {
               <StatusBadge status={row.paid ? 'paid' : row.dueDate < today ? 'overdue' : 'upcoming'} />
             ),
           },
-          { title: 'Amount', align: 'right', cell: ({ amountKobo }) => <Money kobo={amountKobo} /> },
-          { title: 'Unpaid', align: 'right', cell: ({ unpaidKobo }) => <Money kobo={unpaidKobo} /> },
+          { title: 'Amount', money: ({ amountKobo }) => amountKobo },
+          { title: 'Unpaid', money: ({ unpaidKobo }) => unpaidKobo },
         ]}
       />
     </Panel>

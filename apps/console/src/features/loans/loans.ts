@@ -7,15 +7,18 @@ import { CustomerLoans } from './customer-loans.tsx';
 const LoansPage = lazy(async () => ({ default: (await import('./loans-page.tsx')).LoansPage }));
 const ArrearsPage = lazy(async () => ({ default: (await import('./arrears-page.tsx')).ArrearsPage }));
 
+const LOAN = { title: 'The loan', pathOf: (id: string): string => `/loans/${id}` };
+
 export const loans: ConsoleFeature = {
   pages: [
     {
       path: 'loans/:id?',
       title: 'Loans',
       Component: LoansPage,
-      nav: { section: 'Queues', icon: HandCoins, queues: ['loans'] },
+      nav: { section: 'Queues', icon: HandCoins, queue: 'loans' },
     },
     { path: 'arrears', title: 'Arrears', Component: ArrearsPage, nav: { section: 'Money', icon: CalendarX } },
   ],
   customerPanels: [{ title: 'Loans', Component: CustomerLoans }],
+  subjects: { loan_disbursal: LOAN, loan_repay: LOAN },
 };

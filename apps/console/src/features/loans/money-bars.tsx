@@ -1,7 +1,6 @@
 import { BarChart, type BarChartSeries } from '@mantine/charts';
-import '@mantine/charts/styles.css';
-import { formatNairaShort, kobo } from '@naira/rules';
 import type { ReactNode } from 'react';
+import { CHART_LOOK, IN_NAIRA } from '../../ui/chart-look.ts';
 
 interface MoneyBarsProps {
   title: string;
@@ -15,15 +14,14 @@ export function MoneyBars({ title, data, series }: MoneyBarsProps): ReactNode {
     <BarChart
       role="figure"
       aria-label={title}
-      h={200}
+      {...CHART_LOOK}
+      {...IN_NAIRA}
       type="stacked"
       data={data}
-      dataKey="label"
+
       series={series}
       withLegend={series.length > 1}
       maxBarWidth={64}
-      yAxisProps={{ width: 84 }}
-      valueFormatter={(value) => formatNairaShort(kobo(Math.round(value)))}
     />
   );
 }

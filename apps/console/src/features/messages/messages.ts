@@ -1,6 +1,7 @@
 import { MailWarning } from 'lucide-react';
 import type { ConsoleFeature } from '../../feature.ts';
-import { CustomerNotices, FailedMessagesPage } from './notices.tsx';
+import { CustomerNotices } from './customer-notices.tsx';
+import { FailedMessagesPage } from './failed-messages-page.tsx';
 
 export const messages: ConsoleFeature = {
   pages: [
@@ -9,7 +10,7 @@ export const messages: ConsoleFeature = {
       title: 'Failed messages',
       role: 'operations',
       Component: FailedMessagesPage,
-      nav: { section: 'Queues', icon: MailWarning, queues: ['failed-messages'] },
+      nav: { section: 'Queues', icon: MailWarning, queue: 'failed-messages' },
     },
   ],
   customerPanels: [{ title: 'Notifications', Component: CustomerNotices }],

@@ -2,12 +2,13 @@ import { ScrollArea, Text } from '@mantine/core';
 import type { ResponseOf } from '@naira/contract';
 import { formatDay } from '@naira/rules';
 import type { ReactNode } from 'react';
+import type { Column } from '../../ui/column.tsx';
 import { Facts } from '../../ui/facts.tsx';
 import { Columns } from '../../ui/page.tsx';
 import { Notice } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { type Column, DataTable } from '../../ui/table.tsx';
-import { Moment, Money } from '../../ui/values.tsx';
+import { DataTable } from '../../ui/table.tsx';
+import { Money } from '../../ui/values.tsx';
 
 type Settlements = ResponseOf<'POST /ops/v1/pos/settlement-files'>;
 type Sales = ResponseOf<'POST /ops/v1/pos/sales-files'>;
@@ -16,22 +17,18 @@ export type Report = Settlements | Sales;
 const SETTLEMENT_COLUMNS: Column<Settlements['rows'][number]>[] = [
   { title: 'Terminal ID', cell: (row) => row.terminalId },
   { title: 'Trading day', cell: (row) => formatDay(row.date) },
-  { title: 'Gross', align: 'right', cell: (row) => <Money kobo={row.grossKobo} /> },
-  { title: 'Charges', align: 'right', cell: (row) => <Money kobo={row.chargesKobo} /> },
-  { title: 'Net', align: 'right', cell: (row) => <Money kobo={row.netKobo} /> },
+  { title: 'Gross', money: (row) => row.grossKobo },
+  { title: 'Charges', money: (row) => row.chargesKobo },
+  { title: 'Net', money: (row) => row.netKobo },
 ];
 
 const SALE_COLUMNS: Column<Sales['rows'][number]>[] = [
   { title: 'Terminal ID', cell: (row) => row.terminalId },
-  { title: 'Time', cell: (row) => <Moment at={row.soldAt} /> },
+  { title: 'Time', moment: (row) => row.soldAt },
   { title: 'RRN', cell: (row) => row.rrn },
   { title: 'Status', cell: (row) => <StatusBadge status={row.status} /> },
-  { title: 'Amount', align: 'right', cell: (row) => <Money kobo={row.amountKobo} /> },
-  {
-    title: 'Charge',
-    align: 'right',
-    cell: (row) => row.chargeKobo !== null && <Money kobo={row.chargeKobo} />,
-  },
+  { title: 'Amount', money: (row) => row.amountKobo },
+  { title: 'Charge', money: (row) => row.chargeKobo },
 ];
 
 export function FilePreview({ report }: { report: Report }): ReactNode {
@@ -63,7 +60,7 @@ export function FilePreview({ report }: { report: Report }): ReactNode {
           </Notice>
           <DataTable
             rows={problems}
-            empty="None"
+
             columns={[
               { title: 'Line', cell: ({ line }) => line },
               { title: 'Problem', cell: ({ message }) => message },

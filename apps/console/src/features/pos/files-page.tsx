@@ -1,15 +1,14 @@
-import { Text } from '@mantine/core';
 import type { PosImport } from '@naira/contract';
 import { formatMoment, formatNaira } from '@naira/rules';
 import type { ReactNode } from 'react';
 import { api } from '../../api/client.ts';
 import { usePages } from '../../api/hooks.ts';
 import { Decision } from '../../ui/decision.tsx';
-import { useFilter } from '../../ui/list-detail.tsx';
+import { useFilter } from '../../ui/filters.tsx';
 import { Page, Panel } from '../../ui/page.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { PagedTable } from '../../ui/table.tsx';
-import { Moment, Money, inWords } from '../../ui/values.tsx';
+import { Noted, inWords } from '../../ui/values.tsx';
 import { UploadPanel } from './upload-panel.tsx';
 
 export function FilesPage(): ReactNode {
@@ -32,11 +31,12 @@ export function FilesPage(): ReactNode {
                 <Noted note={`${inWords(file.kind)}, by ${file.uploadedBy}`}>{file.fileName}</Noted>
               ),
             },
-            { title: 'Imported', cell: ({ createdAt }) => <Moment at={createdAt} /> },
-            { title: 'Rows', align: 'right', cell: ({ totals }) => totals.count },
-            { title: 'Net', align: 'right', cell: ({ totals }) => <Money kobo={totals.netKobo} /> },
+            { title: 'Imported', moment: ({ createdAt }) => createdAt },
+            { title: 'Rows', count: ({ totals }) => totals.count },
+            { title: 'Net', money: ({ totals }) => totals.netKobo },
             {
               title: 'Deposit',
+              align: 'right',
               cell: (file) =>
                 file.depositKobo !== null && (
                   <Noted note={file.depositReference}>{formatNaira(file.depositKobo)}</Noted>
@@ -48,17 +48,6 @@ export function FilesPage(): ReactNode {
         />
       </Panel>
     </Page>
-  );
-}
-
-function Noted({ note, children }: { note: ReactNode; children: ReactNode }): ReactNode {
-  return (
-    <>
-      {children}
-      <Text size="xs" c="dimmed">
-        {note}
-      </Text>
-    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { Calculator, FileSpreadsheet } from 'lucide-react';
 import type { ConsoleFeature } from '../../feature.ts';
+import { CustomerTerminals } from './customer-terminals.tsx';
 import { FilesPage } from './files-page.tsx';
-import { CustomerTerminals } from './terminal-list.tsx';
 import { TerminalsPage } from './terminals-page.tsx';
 
 export const pos: ConsoleFeature = {
@@ -10,7 +10,7 @@ export const pos: ConsoleFeature = {
       path: 'terminals/:id?',
       title: 'POS terminals',
       Component: TerminalsPage,
-      nav: { section: 'Queues', icon: Calculator, queues: ['pos'] },
+      nav: { section: 'Queues', icon: Calculator, queue: 'pos' },
     },
     {
       path: 'pos-files',
@@ -21,4 +21,5 @@ export const pos: ConsoleFeature = {
     },
   ],
   customerPanels: [{ title: 'POS', Component: CustomerTerminals }],
+  subjects: { pos_settlement_file: { title: 'The imported files', pathOf: () => '/pos-files' } },
 };

@@ -1,16 +1,17 @@
-import type { OwnedPosTerminal, PosDay } from '@naira/contract';
-import { formatDay, lagosDay, reconcile } from '@naira/rules';
+import type { OwnedPosTerminal } from '@naira/contract';
 import type { ReactNode } from 'react';
-import { api, serverNow } from '../../api/client.ts';
-import { usePages, useRead } from '../../api/hooks.ts';
+import { api } from '../../api/client.ts';
+import { useRead } from '../../api/hooks.ts';
 import { Decision } from '../../ui/decision.tsx';
 import { Facts } from '../../ui/facts.tsx';
+import { CustomerLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { DataTable, PagedTable } from '../../ui/table.tsx';
-import { CustomerLink, Moment, Money } from '../../ui/values.tsx';
-import { TERMINAL_COLUMNS } from './terminal-list.tsx';
+import { DataTable } from '../../ui/table.tsx';
+import { Moment } from '../../ui/values.tsx';
+import { TERMINAL_COLUMNS } from './customer-terminals.tsx';
+import { TradingDays } from './trading-days.tsx';
 
 export function TerminalDetail({ id }: { id: string }): ReactNode {
   return (
@@ -19,7 +20,7 @@ export function TerminalDetail({ id }: { id: string }): ReactNode {
         <>
           <Panel
             title={`Terminal ${terminal.terminalId}`}
-            hint={<StatusBadge status={terminal.status} />}
+            status={<StatusBadge status={terminal.status} />}
             actions={<Decisions terminal={terminal} />}
           >
             <Facts
@@ -38,11 +39,8 @@ export function TerminalDetail({ id }: { id: string }): ReactNode {
             <Panel title="Other claims and holders" hint="They name the same terminal ID or serial number.">
               <DataTable
                 rows={others}
-                empty="None"
-                columns={[
-                  { title: 'Customer', cell: ({ customer }) => <CustomerLink {...customer} /> },
-                  ...TERMINAL_COLUMNS,
-                ]}
+
+                columns={[{ title: 'Customer', customer: ({ customer }) => customer }, ...TERMINAL_COLUMNS]}
               />
             </Panel>
           )}
@@ -92,54 +90,4 @@ function Decisions({
       />
     </>
   );
-}
-
-function TradingDays({ id }: { id: string }): ReactNode {
-  const pages = usePages('GET /ops/v1/pos/terminals/:id/days', { params: { id } });
-  return (
-    <Panel title="Trading days">
-      <PagedTable
-        pages={pages}
-        empty="No sales or settlements yet"
-        columns={[
-          { title: 'Day', cell: ({ day }) => formatDay(day) },
-          { title: 'Sales', align: 'right', cell: ({ salesKobo }) => <Money kobo={salesKobo} /> },
-          {
-            title: 'Gross',
-            align: 'right',
-            cell: ({ settlement }) => settlement && <Money kobo={settlement.grossKobo} />,
-          },
-          {
-            title: 'Charges',
-            align: 'right',
-            cell: ({ settlement }) => settlement && <Money kobo={settlement.chargesKobo} />,
-          },
-          {
-            title: 'Net',
-            align: 'right',
-            cell: ({ settlement }) => settlement && <Money kobo={settlement.netKobo} />,
-          },
-          {
-            title: 'Payment',
-            cell: ({ settlement }) => settlement && <StatusBadge status={settlement.status} />,
-          },
-          { title: 'Check', cell: (takings) => <Check takings={takings} /> },
-        ]}
-      />
-    </Panel>
-  );
-}
-
-function Check({ takings }: { takings: PosDay }): ReactNode {
-  const standing = reconcile(takings, lagosDay(serverNow()));
-  const tones = {
-    agrees: 'good',
-    gross_differs: 'bad',
-    charges_differ: 'bad',
-    no_settlement: 'waiting',
-    no_sales: 'neutral',
-    still_trading: 'neutral',
-    nothing_owed: 'neutral',
-  } as const;
-  return <StatusBadge status={standing} tone={tones[standing]} />;
 }

@@ -2,8 +2,8 @@ import { TextInput } from '@mantine/core';
 import { useDebouncedState } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api/hooks.ts';
-import { ListDetail, useFilter } from '../../ui/list-detail.tsx';
-import { Page } from '../../ui/page.tsx';
+import { useFilter } from '../../ui/filters.tsx';
+import { QueuePage } from '../../ui/queue-page.tsx';
 import { Age, inWords } from '../../ui/values.tsx';
 import { TerminalDetail } from './terminal-detail.tsx';
 
@@ -14,10 +14,10 @@ export function TerminalsPage(): ReactNode {
   const [code, setCode] = useDebouncedState('', TYPING_PAUSE_MS);
   const pages = usePages('GET /ops/v1/pos/terminals', { query: code ? { code } : { status } });
   return (
-    <Page
+    <QueuePage
       title="POS terminals"
       hint="Anyone can read a serial number. Confirm the owner against the acquirer's records."
-      actions={
+      filters={
         <>
           <TextInput
             size="xs"
@@ -28,18 +28,16 @@ export function TerminalsPage(): ReactNode {
           {!code && filter}
         </>
       }
-    >
-      <ListDetail
-        path="/terminals"
-        pages={pages}
-        empty={!code && status === 'pending_link' ? 'No terminal is waiting' : 'No terminals here'}
-        row={(terminal) => ({
-          title: terminal.customer.name,
-          aside: <Age since={terminal.createdAt} />,
-          text: `${terminal.terminalId} · ${code ? inWords(terminal.status) : terminal.label}`,
-        })}
-        detail={(id) => <TerminalDetail id={id} />}
-      />
-    </Page>
+
+      path="/terminals"
+      pages={pages}
+      empty={!code && status === 'pending_link' ? 'No terminal is waiting' : 'No terminals here'}
+      row={(terminal) => ({
+        title: terminal.customer.name,
+        aside: <Age since={terminal.createdAt} />,
+        text: `${terminal.terminalId} · ${code ? inWords(terminal.status) : terminal.label}`,
+      })}
+      detail={(id) => <TerminalDetail id={id} />}
+    />
   );
 }

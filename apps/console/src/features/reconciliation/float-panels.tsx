@@ -68,17 +68,16 @@ function Totalled({ title, lines }: { title: string; lines: Line[] }): ReactNode
     known.length < lines.length ? 'Total of those that answered' : 'Total',
     sumKobo(known),
   ];
-  const shown = (line: Line, content: ReactNode): ReactNode => (line === total ? <b>{content}</b> : content);
   return (
     <DataTable
-      rows={[...lines, total]}
-      empty=""
+      rows={lines}
+      total={total}
       columns={[
-        { title, cell: (line) => shown(line, line[0]) },
+        { title, cell: ([name]) => name },
         {
           title: 'Amount',
           align: 'right',
-          cell: (line) => shown(line, line[1] === null ? 'No answer' : <Money kobo={line[1]} />),
+          cell: ([, amountKobo]) => (amountKobo === null ? 'No answer' : <Money kobo={amountKobo} />),
         },
       ]}
     />

@@ -1,15 +1,16 @@
-import { Anchor, Button, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import type { Reconciliation } from '@naira/contract';
 import { formatDay, lagosDay } from '@naira/rules';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { api, serverNow } from '../../api/client.ts';
 import { useAction, usePages } from '../../api/hooks.ts';
-import { useDayFilter } from '../../ui/day-filter.tsx';
+import type { Column } from '../../ui/column.tsx';
+import { useDayFilter } from '../../ui/filters.tsx';
+import { TextLink } from '../../ui/links.tsx';
 import { Page, Panel } from '../../ui/page.tsx';
 import { ErrorNotice } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { type Column, PagedTable } from '../../ui/table.tsx';
+import { PagedTable } from '../../ui/table.tsx';
 import { Moment, Money } from '../../ui/values.tsx';
 import { FloatPanels } from './float-panels.tsx';
 
@@ -44,13 +45,7 @@ const COLUMNS: Column<Reconciliation>[] = [
   figure('Matched', ({ matched }) => matched),
   figure('Pending', ({ pending }) => pending),
   figure('Differences', ({ differences }) =>
-    differences > 0 ? (
-      <Anchor component={Link} to="/cases">
-        {differences} in Cases
-      </Anchor>
-    ) : (
-      0
-    ),
+    differences > 0 ? <TextLink to="/cases">{differences} in Cases</TextLink> : 0,
   ),
   figure('Fees paid', ({ feesKobo }) => <Money kobo={feesKobo} />),
   figure('Commission', ({ commissionsKobo }) => <Money kobo={commissionsKobo} />),

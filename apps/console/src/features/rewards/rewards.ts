@@ -1,4 +1,6 @@
 import type { ConsoleFeature } from '../../feature.ts';
-import { RewardsPanel } from './rewards-panel.tsx';
+import { CustomerReferrals } from './customer-referrals.tsx';
 
-export const rewards: ConsoleFeature = { customerPanels: [{ title: 'Rewards', Component: RewardsPanel }] };
+export const rewards: ConsoleFeature = {
+  customerPanels: [{ title: 'Rewards', Component: CustomerReferrals }],
+};

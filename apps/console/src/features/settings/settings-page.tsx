@@ -5,7 +5,6 @@ import { usePages, useRead } from '../../api/hooks.ts';
 import { Page, Panel } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { PagedTable } from '../../ui/table.tsx';
-import { Moment } from '../../ui/values.tsx';
 import { BillerSwitches, Maintenance } from './switches.tsx';
 import { ValuesForm } from './values-form.tsx';
 
@@ -55,7 +54,7 @@ function History(): ReactNode {
         pages={usePages('GET /ops/v1/config/changes')}
         empty="No changes"
         columns={[
-          { title: 'When', cell: ({ createdAt }) => <Moment at={createdAt} /> },
+          { title: 'When', moment: ({ createdAt }) => createdAt },
           {
             title: 'Change',
             cell: ({ changes }) =>

@@ -1,22 +1,18 @@
-import { Anchor } from '@mantine/core';
 import type { StaffLogEntry } from '@naira/contract';
 import type { ReactNode } from 'react';
-import { Link, useParams } from 'react-router';
+import { useParams } from 'react-router';
 import { usePages } from '../../api/hooks.ts';
-import { useDayFilter } from '../../ui/day-filter.tsx';
+import type { Column } from '../../ui/column.tsx';
+import { useDayFilter } from '../../ui/filters.tsx';
+import { TextLink } from '../../ui/links.tsx';
 import { Page, Panel } from '../../ui/page.tsx';
-import { type Column, PagedTable } from '../../ui/table.tsx';
-import { CustomerLink, Moment } from '../../ui/values.tsx';
+import { PagedTable } from '../../ui/table.tsx';
 
 const COLUMNS: Column<StaffLogEntry>[] = [
-  { title: 'When', cell: ({ createdAt }) => <Moment at={createdAt} /> },
+  { title: 'When', moment: ({ createdAt }) => createdAt },
   {
     title: 'Who',
-    cell: ({ staff }) => (
-      <Anchor component={Link} to={`/staff-log/${staff.id}`}>
-        {staff.name}
-      </Anchor>
-    ),
+    cell: ({ staff }) => <TextLink to={`/staff-log/${staff.id}`}>{staff.name}</TextLink>,
   },
   { title: 'What', cell: ({ action }) => <span style={{ whiteSpace: 'pre-line' }}>{action}</span> },
   { title: 'Reason', cell: ({ reason }) => reason },
@@ -27,10 +23,7 @@ export function StaffLogPage(): ReactNode {
   const [to, dayFilter] = useDayFilter('Up to');
   const hint = staffId ? (
     <>
-      One person's actions.{' '}
-      <Anchor component={Link} to="/staff-log">
-        Show everyone's
-      </Anchor>
+      One person's actions. <TextLink to="/staff-log">Show everyone's</TextLink>
     </>
   ) : (
     'Every action, and every look at an identity document. Nobody can change or delete an entry.'
@@ -41,10 +34,7 @@ export function StaffLogPage(): ReactNode {
         <PagedTable
           pages={usePages('GET /ops/v1/staff-log', { query: { staffId, to } })}
           empty="Nothing has been done yet"
-          columns={[
-            ...COLUMNS,
-            { title: 'Customer', cell: ({ customer }) => customer && <CustomerLink {...customer} /> },
-          ]}
+          columns={[...COLUMNS, { title: 'Customer', customer: ({ customer }) => customer }]}
         />
       </Panel>
     </Page>
@@ -53,7 +43,7 @@ export function StaffLogPage(): ReactNode {
 
 export function CustomerStaffLog({ customerId }: { customerId: string }): ReactNode {
   return (
-    <Panel>
+    <Panel title="Staff actions">
       <PagedTable
         pages={usePages('GET /ops/v1/staff-log', { query: { customerId } })}
         empty="Staff have done nothing to this account"

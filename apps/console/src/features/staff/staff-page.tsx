@@ -1,24 +1,24 @@
-import { Anchor, Code, Text } from '@mantine/core';
+import { Code, Text } from '@mantine/core';
 import type { Colleague } from '@naira/contract';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { usePages } from '../../api/hooks.ts';
+import type { Column } from '../../ui/column.tsx';
+import { TextLink } from '../../ui/links.tsx';
 import { Page, Panel } from '../../ui/page.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { type Column, PagedTable } from '../../ui/table.tsx';
-import { inWords } from '../../ui/values.tsx';
+import { PagedTable } from '../../ui/table.tsx';
+import { Noted, inWords } from '../../ui/values.tsx';
 import { AddMember, MemberActions } from './member-actions.tsx';
 
 const COLUMNS: Column<Colleague>[] = [
   {
     title: 'Name',
-    cell: ({ id, name }) => (
-      <Anchor component={Link} to={`/staff-log/${id}`}>
-        {name}
-      </Anchor>
+    cell: ({ id, name, email }) => (
+      <Noted note={email}>
+        <TextLink to={`/staff-log/${id}`}>{name}</TextLink>
+      </Noted>
     ),
   },
-  { title: 'Email', cell: ({ email }) => email },
   { title: 'Role', cell: ({ role }) => inWords(role) },
   { title: 'Status', cell: ({ status }) => <StatusBadge status={status} /> },
   { title: 'Sign-in', cell: (member) => <SignInState {...member} /> },

@@ -1,4 +1,4 @@
 import type { ConsoleFeature } from '../../feature.ts';
-import { VaultPanel } from './vault-panel.tsx';
+import { CustomerPlans } from './customer-plans.tsx';
 
-export const vault: ConsoleFeature = { customerPanels: [{ title: 'Vault', Component: VaultPanel }] };
+export const vault: ConsoleFeature = { customerPanels: [{ title: 'Vault', Component: CustomerPlans }] };

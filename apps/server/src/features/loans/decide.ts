@@ -11,7 +11,7 @@ import { STAFF } from '../../platform/live.ts';
 import { type Reading, borrowingPowerOf } from './eligibility.ts';
 import { endApplication } from './end-application.ts';
 import { canGuarantee } from './find-guarantors.ts';
-import { LOANS_QUEUE, changeLoan, isApplication, readLoan, readRequests } from './loan-rows.ts';
+import { LOANS_QUEUE, changeLoan, isApplication, loanChanged, readLoan, readRequests } from './loan-rows.ts';
 import { tellBorrower, tellGuarantors } from './notices.ts';
 import { DISBURSAL } from './present.ts';
 import { LENDER } from './repayments.ts';
@@ -51,6 +51,10 @@ export const disbursal: GuardedAction<{ loanId: string }> = {
       title: 'Loan paid out',
       text: `${theLoan}, which you guarantee, has been paid out.`,
     }));
+  },
+  // The loan's row is as it was, but it now reads as under review again.
+  async decline(books, { loanId }) {
+    loanChanged(books, await readLoan(books.db, { id: loanId }));
   },
 };
 

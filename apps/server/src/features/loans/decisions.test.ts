@@ -1,6 +1,6 @@
 import { DAY_MS, naira } from '@naira/rules';
 import { sql } from 'kysely';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { decideApproval } from '../../operations/approvals.ts';
 import { awaitingGuarantor, decide, paidOut, repay, reread, underReview } from '../../testing/lending.ts';
 import type { TestCustomer } from '../../testing/sandbox-driver.ts';
@@ -120,9 +120,12 @@ describe('in live mode', () => {
     expect(await lending.borrower.balance()).toBe(naira(400_000));
   });
 
-  test('their refusal returns the loan to review', async () => {
+  test('their refusal returns the loan to review, on the borrower’s open screen too', async () => {
     const lending = await proposed();
+    const publish = vi.spyOn(server.context.live, 'publish');
+    onTestFinished(() => publish.mockRestore());
     await lending.seconded(false);
+    expect(publish).toHaveBeenCalledWith(lending.borrower.id, expect.arrayContaining(['loans']));
     expect((await reread(lending)).status).toBe('under_review');
   });
 

@@ -1,6 +1,6 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { type PosFileReport, type PosTotals, Refusal } from '@naira/contract';
-import { MINUTE_MS, formatNaira, later } from '@naira/rules';
+import { MINUTE_MS, countOf, formatNaira, later } from '@naira/rules';
 import { withBooks } from '../../../ledger/locking.ts';
 import { propose } from '../../../operations/approvals.ts';
 import { logStaffAction } from '../../../operations/staff-log.ts';
@@ -118,7 +118,7 @@ async function finishImport(
   const approvalId = await propose(context, staff, fileApproval, {
     subject: importId,
     payload: { importId },
-    summary: `Pay ${formatNaira(fresh.netKobo)} of POS settlements, from a file's ${fresh.count} new rows`,
+    summary: `Pay ${formatNaira(fresh.netKobo)} of POS settlements, from a file's ${countOf(fresh.count, 'new row')}`,
     reason: deposit
       ? `Check that the acquirer's deposit ${deposit.depositReference} of ${formatNaira(deposit.depositKobo)} has arrived.`
       : 'Settlement file',

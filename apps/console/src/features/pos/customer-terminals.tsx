@@ -1,21 +1,18 @@
-import { Anchor } from '@mantine/core';
 import type { OwnedPosTerminal } from '@naira/contract';
 import { formatDay } from '@naira/rules';
 import type { ReactNode } from 'react';
-import { Link } from 'react-router';
 import { usePages } from '../../api/hooks.ts';
+import type { Column } from '../../ui/column.tsx';
+import { TextLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { type Column, PagedTable } from '../../ui/table.tsx';
-import { Money } from '../../ui/values.tsx';
+import { PagedTable } from '../../ui/table.tsx';
 
 export const TERMINAL_COLUMNS: Column<OwnedPosTerminal>[] = [
   {
     title: 'Terminal ID',
     cell: ({ id, status, terminalId }) => (
-      <Anchor component={Link} to={`/terminals/${id}?status=${status}`}>
-        {terminalId}
-      </Anchor>
+      <TextLink to={`/terminals/${id}?status=${status}`}>{terminalId}</TextLink>
     ),
   },
   { title: 'Serial number', cell: ({ serial }) => serial },
@@ -33,7 +30,7 @@ export function CustomerTerminals({ customerId }: { customerId: string }): React
         columns={[
           { title: 'Name', cell: ({ label }) => label },
           ...TERMINAL_COLUMNS,
-          { title: 'Today', align: 'right', cell: ({ todayKobo }) => <Money kobo={todayKobo} /> },
+          { title: 'Today', money: ({ todayKobo }) => todayKobo },
         ]}
       />
     </Panel>

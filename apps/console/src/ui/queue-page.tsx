@@ -1,15 +1,18 @@
-import { Group, SegmentedControl, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { MousePointerClick } from 'lucide-react';
 import type { ReactNode } from 'react';
-import { Link, useLocation, useNavigate, useParams, useSearchParams } from 'react-router';
+import { Link, useLocation, useNavigate, useParams } from 'react-router';
 import type { Pages } from '../api/hooks.ts';
 import classes from './kit.module.css';
+import { Page } from './page.tsx';
 import { Empty, Loaded } from './states.tsx';
 import { ShowMore } from './table.tsx';
-import { inWords } from './values.tsx';
 
-interface ListDetailProps<Item> {
+interface QueuePageProps<Item> {
+  title: string;
+  hint: string;
+  filters?: ReactNode;
   /** Such as `/cases`, for a page whose path is `cases/:id?`. */
   path: string;
   pages: Pages<Item>;
@@ -19,18 +22,21 @@ interface ListDetailProps<Item> {
   empty: string;
 }
 
-/** A queue beside the item that is open. Put it directly in a `Page`. J and K step through it. */
-export function ListDetail<Item extends { id: string }>({
+/** A queue beside the item that is open. J and K step through it. */
+export function QueuePage<Item extends { id: string }>({
   path,
   pages,
   row,
   detail,
   empty,
-}: ListDetailProps<Item>): ReactNode {
+  filters,
+  ...heading
+}: QueuePageProps<Item>): ReactNode {
   const { id: openId } = useParams();
   const { search } = useLocation();
   const navigate = useNavigate();
   const addressOf = ({ id }: Item): string => `${path}/${id}${search}`;
+  const first = pages.data?.[0];
 
   function step(by: number): void {
     const items = pages.data ?? [];
@@ -67,44 +73,25 @@ export function ListDetail<Item extends { id: string }>({
   }
 
   return (
-    <div className={classes.split}>
-      <nav className={classes.list} aria-label="List">
-        <Loaded query={pages}>
-          {(items) => (items.length > 0 ? items.map(link) : <Empty title={empty} />)}
-        </Loaded>
-        <ShowMore pages={pages} />
-      </nav>
-      <section key={openId} className={classes.detail} aria-label="Detail" tabIndex={0}>
-        {openId ? (
-          detail(openId)
-        ) : (
-          <Empty
-            icon={MousePointerClick}
-            title="Nothing is open"
-            hint="Choose from the list, or step through it with J and K."
-          />
-        )}
-      </section>
-    </div>
+    <Page {...heading} actions={filters}>
+      <div className={classes.split}>
+        <nav className={classes.list} aria-label="List">
+          <Loaded query={pages}>
+            {(items) => (items.length > 0 ? items.map(link) : <Empty title={empty} />)}
+          </Loaded>
+          <ShowMore pages={pages} />
+        </nav>
+        <section key={openId} className={classes.detail} aria-label="Detail" tabIndex={0}>
+          {openId && detail(openId)}
+          {!openId && first && (
+            <Empty icon={MousePointerClick} title="Nothing is open" hint="J and K step through the list.">
+              <Button component={Link} to={addressOf(first)} variant="default" size="xs">
+                Open the first
+              </Button>
+            </Empty>
+          )}
+        </section>
+      </div>
+    </Page>
   );
-}
-
-/** A choice kept in the address, such as `?status=open`, and the control for it. The first option is the default. */
-export function useFilter<const Value extends string>(
-  name: string,
-  options: readonly [Value, ...Value[]],
-): [Value, ReactNode] {
-  const [params, setParams] = useSearchParams();
-  const value = options.find((option) => option === params.get(name)) ?? options[0];
-  const control = (
-    <SegmentedControl
-      aria-label={inWords(name)}
-      size="xs"
-      bg="var(--neutral-tint)"
-      value={value}
-      data={options.map((option: string) => ({ value: option, label: inWords(option) }))}
-      onChange={(chosen) => setParams({ ...Object.fromEntries(params), [name]: chosen })}
-    />
-  );
-  return [value, control];
 }

@@ -1,16 +1,17 @@
 import type { Referral } from '@naira/contract';
 import type { ReactNode } from 'react';
 import { usePages, useRead } from '../../api/hooks.ts';
+import type { Column } from '../../ui/column.tsx';
 import { Facts } from '../../ui/facts.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { Loaded } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { type Column, PagedTable } from '../../ui/table.tsx';
-import { CustomerLink, Moment, Money } from '../../ui/values.tsx';
+import { PagedTable } from '../../ui/table.tsx';
+import { Money } from '../../ui/values.tsx';
 
 const COLUMNS: Column<Referral>[] = [
-  { title: 'Referee', cell: ({ id, name }) => <CustomerLink id={id} name={name} /> },
-  { title: 'Joined', cell: ({ joinedAt }) => <Moment at={joinedAt} /> },
+  { title: 'Referee', customer: (customer) => customer },
+  { title: 'Joined', moment: ({ joinedAt }) => joinedAt },
   { title: 'Verified', cell: ({ isVerified }) => (isVerified ? 'Yes' : 'No') },
   { title: 'Qualifying payment', cell: ({ hasPaid }) => (hasPaid ? 'Yes' : 'No') },
   {
@@ -19,14 +20,10 @@ const COLUMNS: Column<Referral>[] = [
       <StatusBadge status={isLapsed ? 'lapsed' : status} tone={status === 'earned' ? 'good' : undefined} />
     ),
   },
-  {
-    title: 'Commission',
-    align: 'right',
-    cell: ({ commissionKobo }) => commissionKobo !== null && <Money kobo={commissionKobo} />,
-  },
+  { title: 'Commission', money: ({ commissionKobo }) => commissionKobo },
 ];
 
-export function RewardsPanel({ customerId }: { customerId: string }): ReactNode {
+export function CustomerReferrals({ customerId }: { customerId: string }): ReactNode {
   const request = { params: { id: customerId } };
   const rewards = useRead('GET /ops/v1/rewards/customers/:id', request);
   const referrals = usePages('GET /ops/v1/rewards/customers/:id/referrals', request);
