@@ -47,3 +47,10 @@ export function followLiveEvents(): () => void {
     onChanged: (topics) => void refresh(topics),
   });
 }
+
+/** The body of an upload. */
+export function formOf(file: File | null): FormData {
+  const form = new FormData();
+  if (file) form.set('file', file);
+  return form;
+}

@@ -27,7 +27,7 @@ export { Screen } from './screen';
 export { Sheet, SheetFrame } from './sheet';
 export { SideScroll } from './side-scroll';
 export { EmptyState, QueryView, type Read, Skeleton, SkeletonRows } from './states';
-export { Notice, StatusBadge } from './status';
+export { Notice, StatusBadge, type StatusLook } from './status';
 export { Text } from './text';
 export { COLUMN_WIDTH, RADIUS, SPACE, type Tone, useColors } from './theme';
 export { Timeline, type TimelineEntry } from './timeline';

@@ -16,15 +16,13 @@ export const TONE_ICONS: Record<Tone, IconType> = {
   danger: CircleAlert,
 };
 
-export function StatusBadge({
-  label,
-  tone,
-  icon,
-}: {
+export interface StatusLook {
   label: string;
   tone: Tone;
   icon?: IconType;
-}): ReactNode {
+}
+
+export function StatusBadge({ label, tone, icon }: StatusLook): ReactNode {
   const { ink, tint } = useTone(tone);
   const Drawing = icon ?? TONE_ICONS[tone];
   return (

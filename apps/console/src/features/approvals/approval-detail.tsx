@@ -16,6 +16,7 @@ import { inWords } from '../../ui/values.tsx';
 type Approval = ResponseOf<'GET /ops/v1/approvals/:id'>;
 
 const TITLES: Record<string, string> = {
+  recovery: 'Account recovery',
   config: 'Change of settings',
   pos_settlement_file: 'POS settlement file',
 };

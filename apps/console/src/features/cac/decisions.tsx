@@ -1,11 +1,12 @@
-import { FileInput, NativeSelect, TextInput } from '@mantine/core';
+import { FileInput, NativeSelect } from '@mantine/core';
 import type { BodyOf, StaffCacFiling } from '@naira/contract';
 import { CAC_KIND_WORDS, CAC_LIMITS, canMoveFiling, certificateFileName, formatNaira } from '@naira/rules';
 import { type ReactNode, useState } from 'react';
-import { api } from '../../api/client.ts';
+import { api, formOf } from '../../api/client.ts';
 import { useHasRole } from '../../api/session.ts';
 import { Decision } from '../../ui/decision.tsx';
 import { DownloadButton } from '../../ui/private-file.tsx';
+import { useTextField } from '../../ui/text-field.tsx';
 
 type Move = BodyOf<'POST /ops/v1/cac/filings/:id/decision'>['status'];
 
@@ -60,17 +61,17 @@ export function Decisions({ filing }: { filing: StaffCacFiling }): ReactNode {
 function Approval({ filing }: { filing: StaffCacFiling }): ReactNode {
   const { id, kind, proposedNames, registeredName } = filing;
   const [nameChoice, setNameChoice] = useState(registeredName === proposedNames[1] ? 2 : 1);
-  const [registrationNumber, setNumber] = useState(filing.registrationNumber ?? '');
+  const number = useTextField('Registration number', 'Enter the number on the certificate.', {
+    initial: filing.registrationNumber ?? '',
+    placeholder: `${CAC_KIND_WORDS[kind].numberPrefix} 1234567`,
+  });
   const [file, setFile] = useState<File | null>(null);
   const [wasTried, setTried] = useState(false);
   const isCorrection = filing.status === 'approved';
-  const hasNumber = registrationNumber.trim() !== '';
 
   function approve(reason: string): Promise<unknown> {
-    const form = new FormData();
-    if (file) form.set('file', file);
-    const query = { registrationNumber, nameChoice, reason };
-    return api('POST /ops/v1/cac/filings/:id/approval', { params: { id }, query, form });
+    const query = { registrationNumber: number.text, nameChoice, reason };
+    return api('POST /ops/v1/cac/filings/:id/approval', { params: { id }, query, form: formOf(file) });
   }
 
   return (
@@ -81,7 +82,7 @@ function Approval({ filing }: { filing: StaffCacFiling }): ReactNode {
       done="Certificate sent to the customer"
       validate={() => {
         setTried(true);
-        return hasNumber && file !== null;
+        return number.validate() && file !== null;
       }}
       decide={approve}
     >
@@ -91,13 +92,7 @@ function Approval({ filing }: { filing: StaffCacFiling }): ReactNode {
         value={nameChoice}
         onChange={(event) => setNameChoice(Number(event.target.value))}
       />
-      <TextInput
-        label="Registration number"
-        placeholder={`${CAC_KIND_WORDS[kind].numberPrefix} 1234567`}
-        value={registrationNumber}
-        error={wasTried && !hasNumber && 'Enter the number on the certificate.'}
-        onChange={(event) => setNumber(event.target.value)}
-      />
+      {number.field}
       <FileInput
         label="Certificate"
         description={`A PDF or an image, up to ${CAC_LIMITS.certificateMegabytes} MB.`}

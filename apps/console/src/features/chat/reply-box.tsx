@@ -2,7 +2,7 @@ import { Button, FileButton, Group, Stack, Textarea } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
 import { ImagePlus, Lock } from 'lucide-react';
 import { type ReactNode, useRef, useState } from 'react';
-import { api } from '../../api/client.ts';
+import { api, formOf } from '../../api/client.ts';
 import { useAction } from '../../api/hooks.ts';
 import { ErrorNotice } from '../../ui/states.tsx';
 import classes from './chat.module.css';
@@ -24,9 +24,7 @@ export function ReplyBox({ id }: { id: string }): ReactNode {
     setText('');
   });
   const sendPhoto = useAction(async (file: File) => {
-    const form = new FormData();
-    form.append('file', file);
-    const photo = await api('POST /ops/v1/chats/:id/photos', { params, form });
+    const photo = await api('POST /ops/v1/chats/:id/photos', { params, form: formOf(file) });
     await api('POST /ops/v1/chats/:id/messages', {
       params,
       body: { clientId: crypto.randomUUID(), text: '', photoId: photo.id },

@@ -1,9 +1,9 @@
-import { Group, Radio, TextInput } from '@mantine/core';
-import { isNotEmpty, useField } from '@mantine/form';
+import { Group, Radio } from '@mantine/core';
 import { type ReactNode, useState } from 'react';
 import { api } from '../../api/client.ts';
 import { useAmountField } from '../../ui/amount-field.tsx';
 import { Decision } from '../../ui/decision.tsx';
+import { useTextField } from '../../ui/text-field.tsx';
 
 export function Freeze({ customerId, isFrozen }: { customerId: string; isFrozen: boolean }): ReactNode {
   const params = { id: customerId };
@@ -30,13 +30,8 @@ export function Freeze({ customerId, isFrozen }: { customerId: string; isFrozen:
 
 export function Adjust({ customerId }: { customerId: string }): ReactNode {
   const [direction, setDirection] = useState<'in' | 'out'>('in');
-  const { field, amountKobo, validate } = useAmountField('Amount');
-  const narration = useField({ initialValue: '', validate: isNotEmpty('Say what this is for.') });
-
-  function isComplete(): boolean {
-    void narration.validate();
-    return validate() && narration.getValue().trim() !== '';
-  }
+  const amount = useAmountField('Amount');
+  const narration = useTextField('What the customer reads', 'Say what this is for.');
 
   return (
     <Decision
@@ -44,11 +39,11 @@ export function Adjust({ customerId }: { customerId: string }): ReactNode {
       role="operations"
       explanation="A colleague must approve it. A balance never goes below zero."
       done="The balance is adjusted."
-      validate={isComplete}
+      validate={() => [amount.validate(), narration.validate()].every(Boolean)}
       decide={(reason) =>
         api('POST /ops/v1/customers/:id/adjustments', {
           params: { id: customerId },
-          body: { direction, amountKobo, narration: narration.getValue(), reason },
+          body: { direction, amountKobo: amount.amountKobo, narration: narration.text, reason },
         })
       }
     >
@@ -58,8 +53,8 @@ export function Adjust({ customerId }: { customerId: string }): ReactNode {
           <Radio value="out" label="Debit the wallet" />
         </Group>
       </Radio.Group>
-      {field}
-      <TextInput label="What the customer reads" {...narration.getInputProps()} />
+      {amount.field}
+      {narration.field}
     </Decision>
   );
 }

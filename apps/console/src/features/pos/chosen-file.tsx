@@ -1,14 +1,14 @@
-import { Button, Group, Text, TextInput } from '@mantine/core';
-import { isNotEmpty, useField } from '@mantine/form';
+import { Button, Group, Text } from '@mantine/core';
 import type { PosImport, QueryOf } from '@naira/contract';
 import { countOf } from '@naira/rules';
 import { type ReactNode, useEffect } from 'react';
-import { api } from '../../api/client.ts';
+import { api, formOf } from '../../api/client.ts';
 import { useAction } from '../../api/hooks.ts';
 import { useStaff } from '../../api/session.ts';
 import { useAmountField } from '../../ui/amount-field.tsx';
 import { showOutcome } from '../../ui/outcome.tsx';
 import { ErrorNotice, Loading } from '../../ui/states.tsx';
+import { useTextField } from '../../ui/text-field.tsx';
 import { FilePreview, type Report } from './file-preview.tsx';
 
 type Kind = PosImport['kind'];
@@ -17,11 +17,9 @@ type Query = QueryOf<'POST /ops/v1/pos/settlement-files'>;
 const MOST_LISTED = 200;
 
 function send(kind: Kind, file: File, query: Query): Promise<Report> {
-  const form = new FormData();
-  form.set('file', file);
   return api(kind === 'sales' ? 'POST /ops/v1/pos/sales-files' : 'POST /ops/v1/pos/settlement-files', {
     query,
-    form,
+    form: formOf(file),
   });
 }
 
@@ -39,24 +37,20 @@ export function ChosenFile({
   useEffect(() => readPreview(), [readPreview]);
 
   const needsDeposit = useStaff().mode === 'live' && kind === 'settlements';
-  const reference = useField({
-    initialValue: '',
-    validate: isNotEmpty('Enter the reference on the bank statement.'),
-  });
+  const reference = useTextField(
+    "Acquirer's deposit reference",
+    'Enter the reference on the bank statement.',
+  );
   const deposit = useAmountField('Amount deposited', { allowZero: true });
   const store = useAction(async () => {
-    const backing = { depositReference: reference.getValue(), depositKobo: deposit.amountKobo };
+    const backing = { depositReference: reference.text, depositKobo: deposit.amountKobo };
     const report = await send(kind, file, { listed: 0, ...(needsDeposit && backing) });
     showOutcome(`Imported ${countOf(report.fresh.count, 'row')}`, report);
     onDone();
   });
 
   function submit(): void {
-    if (needsDeposit) {
-      void reference.validate();
-      if (!deposit.validate() || reference.getValue().trim() === '') return;
-    }
-    store.mutate();
+    if (!needsDeposit || [reference.validate(), deposit.validate()].every(Boolean)) store.mutate();
   }
 
   if (!preview.data) return preview.error ? <ErrorNotice error={preview.error} /> : <Loading />;
@@ -66,7 +60,7 @@ export function ChosenFile({
       <FilePreview report={preview.data} />
       {needsDeposit && fresh.count > 0 && (
         <Group align="flex-start" justify="flex-end" gap="xs">
-          <TextInput label="Acquirer's deposit reference" {...reference.getInputProps()} />
+          {reference.field}
           {deposit.field}
         </Group>
       )}

@@ -21,5 +21,8 @@ export const pos: ConsoleFeature = {
     },
   ],
   customerPanels: [{ title: 'POS', Component: CustomerTerminals }],
-  subjects: { pos_settlement_file: { title: 'The imported files', pathOf: () => '/pos-files' } },
+  subjects: {
+    terminal_link: { title: 'The terminal', pathOf: (id) => `/terminals/${id}` },
+    pos_settlement_file: { title: 'The imported files', pathOf: () => '/pos-files' },
+  },
 };

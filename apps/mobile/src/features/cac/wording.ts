@@ -1,9 +1,9 @@
 import type { CacFiling } from '@naira/contract';
 import { type CacStatus, type Day, formatNairaShort } from '@naira/rules';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type TimelineEntry, type Tone, formatWhen } from '../../ui';
+import { type StatusLook, type TimelineEntry, formatWhen } from '../../ui';
 
-export const FILING_LOOKS: Record<CacStatus, { label: string; tone: Tone }> = {
+export const FILING_LOOKS: Record<CacStatus, StatusLook> = {
   submitted: { label: 'Submitted', tone: 'pending' },
   in_review: { label: 'In review', tone: 'pending' },
   query: { label: 'Needs a change', tone: 'pending' },

@@ -1,15 +1,9 @@
 import type { GuarantorRequest, Loan, LoanStatus } from '@naira/contract';
-import { type Day, HOUR_MS, type Instalment, MINUTE_MS, daysBetween, formatDay } from '@naira/rules';
+import { type Day, HOUR_MS, type Instalment, MINUTE_MS, countOf, daysBetween, formatDay } from '@naira/rules';
 import X from 'lucide-react-native/icons/x';
-import type { IconType, Tone } from '../../ui';
+import type { StatusLook } from '../../ui';
 
-interface Look {
-  label: string;
-  tone: Tone;
-  icon?: IconType;
-}
-
-const LOAN_LOOKS: Record<LoanStatus, Look> = {
+const LOAN_LOOKS: Record<LoanStatus, StatusLook> = {
   awaiting_guarantors: { label: 'Awaiting guarantors', tone: 'pending' },
   under_review: { label: 'Under review', tone: 'pending' },
   approved: { label: 'Final checks', tone: 'pending' },
@@ -19,7 +13,7 @@ const LOAN_LOOKS: Record<LoanStatus, Look> = {
   declined: { label: 'Declined', tone: 'danger', icon: X },
 };
 
-export const ANSWER_LOOKS: Record<GuarantorRequest['status'], Look> = {
+export const ANSWER_LOOKS: Record<GuarantorRequest['status'], StatusLook> = {
   pending: { label: 'Waiting', tone: 'pending' },
   accepted: { label: 'Accepted', tone: 'success' },
   declined: { label: 'Declined', tone: 'danger', icon: X },
@@ -29,7 +23,7 @@ export const ANSWER_LOOKS: Record<GuarantorRequest['status'], Look> = {
 export const AUTO_DEBIT_TERMS =
   'What is unpaid after its due date is taken from your main balance, and from money that arrives later. There is no penalty, and your Vault is never touched.';
 
-export function lookOfLoan({ status, declinedBy }: Pick<Loan, 'status' | 'declinedBy'>): Look {
+export function lookOfLoan({ status, declinedBy }: Pick<Loan, 'status' | 'declinedBy'>): StatusLook {
   return declinedBy === 'borrower' ? { label: 'Cancelled', tone: 'neutral', icon: X } : LOAN_LOOKS[status];
 }
 
@@ -40,7 +34,7 @@ export function nextInstalment(loan: Loan): Instalment | undefined {
 /** `Due tomorrow`, `Due 6 Feb 2027`, `3 days late` */
 export function describeDue(dueDate: Day, today: Day): string {
   const days = daysBetween(today, dueDate);
-  if (days < 0) return days === -1 ? '1 day late' : `${-days} days late`;
+  if (days < 0) return `${countOf(-days, 'day')} late`;
   return `Due ${['today', 'tomorrow'][days] ?? formatDay(dueDate)}`;
 }
 

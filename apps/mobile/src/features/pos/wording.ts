@@ -1,13 +1,13 @@
 import type { PosDay } from '@naira/contract';
 import { type Day, ZERO_KOBO, formatDay, formatMoment, formatNaira, kobo, reconcile } from '@naira/rules';
-import type { Tone } from '../../ui';
+import type { StatusLook, Tone } from '../../ui';
 
 export function countSales(count: number): string {
   return count === 1 ? '1 sale' : `${count || 'No'} sales`;
 }
 
 interface DayStory {
-  status: { label: string; tone: Tone };
+  status: StatusLook;
   notice: { tone: Tone; title: string; message: string };
 }
 

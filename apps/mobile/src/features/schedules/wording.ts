@@ -2,7 +2,7 @@ import type { Schedule, StandingOrder } from '@naira/contract';
 import { type Day, type Frequency, SCHEDULE_HOUR, addDays, formatDay } from '@naira/rules';
 import Pause from 'lucide-react-native/icons/pause';
 import X from 'lucide-react-native/icons/x';
-import { type IconType, TYPE_LOOKS, type Tone } from '../../ui';
+import { type IconType, type StatusLook, TYPE_LOOKS } from '../../ui';
 
 export const PAYING_TIME = `${String(SCHEDULE_HOUR).padStart(2, '0')}:00`;
 
@@ -13,7 +13,7 @@ export const FREQUENCY_LABELS: Record<Frequency, string> = {
   monthly: 'Monthly',
 };
 
-export const SCHEDULE_LOOKS: Record<Schedule['status'], { label: string; tone: Tone; icon?: IconType }> = {
+export const SCHEDULE_LOOKS: Record<Schedule['status'], StatusLook> = {
   active: { label: 'Active', tone: 'success' },
   paused: { label: 'Paused', tone: 'neutral', icon: Pause },
   held: { label: 'Needs approval', tone: 'pending' },
