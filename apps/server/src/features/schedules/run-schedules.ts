@@ -6,29 +6,17 @@ import type { PaymentKind } from '../../checkout/payment.ts';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
 import type { Context } from '../../platform/context.ts';
-import { claimDue, earliestDue } from '../../platform/database/claim-due.ts';
-import type { Job } from '../../platform/due-work.ts';
+import { leasedJob } from '../../platform/leased-job.ts';
 import { closeDueDate, isUnchanged } from './rows.ts';
 import type { ScheduleRow } from './schema.ts';
 import { recordMissed, recordRefusal } from './setbacks.ts';
 import { type Terms, planOrder, termsOf } from './terms.ts';
 
-const DUE = { table: 'schedules', column: 'dueAt' } as const;
-
-export const runSchedules: Job<Context> = {
+export const runSchedules = leasedJob({
   name: 'run scheduled payments',
-  dueSince: (context) => earliestDue(context, DUE),
-  async run(context) {
-    const due = await claimDue(context, { ...DUE, most: 32, leaseMs: 5 * MINUTE_MS });
-    const work = due.map((schedule) =>
-      runSchedule(context, schedule).catch((err: unknown) =>
-        context.log.error({ err, scheduleId: schedule.id }, 'A schedule failed and will be tried again'),
-      ),
-    );
-    await context.dueWork.waitBriefly(runSchedules.name, Promise.all(work));
-    return due.length;
-  },
-};
+  claim: { table: 'schedules', column: 'dueAt', most: 32, leaseMs: 5 * MINUTE_MS },
+  handle: runSchedule,
+});
 
 async function runSchedule(context: Context, schedule: ScheduleRow): Promise<void> {
   const { id, userId } = schedule;

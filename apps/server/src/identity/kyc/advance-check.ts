@@ -2,9 +2,8 @@ import { MINUTE_MS } from '@naira/rules';
 import { withBooks } from '../../ledger/locking.ts';
 import { notify } from '../../operations/notify.ts';
 import type { Context } from '../../platform/context.ts';
-import { claimDue, earliestDue } from '../../platform/database/claim-due.ts';
-import type { Job } from '../../platform/due-work.ts';
 import { readFile } from '../../platform/files/file-store.ts';
+import { leasedJob } from '../../platform/leased-job.ts';
 import type { IdentityVerdict } from '../../providers/identity-provider.ts';
 import type { AccountHolder } from '../../providers/payments-provider.ts';
 import { readCustomer } from '../customers.ts';
@@ -14,18 +13,13 @@ import type { KycCheckRow } from './schema.ts';
 import { IdentityTaken, requestAccount, verifyCustomer } from './verify-customer.ts';
 
 export const KYC_RETRY_MS = 5 * MINUTE_MS;
-const CLAIM = { table: 'kycChecks', column: 'nextAttemptAt', most: 5, leaseMs: KYC_RETRY_MS } as const;
 
-export const retryChecks: Job<Context> = {
+export const retryChecks = leasedJob({
   name: 'retry identity checks',
   idleMs: MINUTE_MS / 4,
-  dueSince: (context) => earliestDue(context, CLAIM),
-  async run(context) {
-    const checks = await claimDue(context, CLAIM);
-    await Promise.all(checks.map((check) => advanceCheck(context, check)));
-    return checks.length;
-  },
-};
+  claim: { table: 'kycChecks', column: 'nextAttemptAt', most: 5, leaseMs: KYC_RETRY_MS },
+  handle: advanceCheck,
+});
 
 /** Takes a check as far as the providers allow. An outage leaves it where it is, already due to be tried again. */
 export async function advanceCheck(context: Context, check: KycCheckRow): Promise<void> {

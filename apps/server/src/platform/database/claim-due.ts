@@ -4,9 +4,14 @@ import type { Context } from '../context.ts';
 import type { Tables } from './tables.ts';
 
 /** Rows, each with an `id`, that are due once the instant in `column` has come. */
-export interface DueRows<Table extends keyof Tables> {
+interface DueRows<Table extends keyof Tables> {
   table: Table;
   column: keyof Tables[Table] & string;
+}
+
+export interface Claim<Table extends keyof Tables> extends DueRows<Table> {
+  most: number;
+  leaseMs: number;
 }
 
 /**
@@ -15,7 +20,7 @@ export interface DueRows<Table extends keyof Tables> {
  */
 export async function claimDue<Table extends keyof Tables>(
   { db, clock }: Context,
-  claim: DueRows<Table> & { most: number; leaseMs: number },
+  claim: Claim<Table>,
 ): Promise<Selectable<Tables[Table]>[]> {
   const [table, dueAt] = [sql.table(claim.table), sql.ref(claim.column)];
   const now = clock.now();
