@@ -2,14 +2,13 @@ import { hash, randomBytes } from 'node:crypto';
 import type { Tokens } from '@naira/contract';
 import { DAY_MS, MINUTE_MS, later } from '@naira/rules';
 import { sql } from 'kysely';
-import { validate as isUuid } from 'uuid';
 import type { Books } from '../ledger/books.ts';
 import { withBooks } from '../ledger/locking.ts';
 import type { Context } from '../platform/context.ts';
 import { type Db, anyOf } from '../platform/database/tables.ts';
 import { SIGN_INS_TOPIC } from '../platform/http/live-socket.ts';
 import type { SignedInCustomer } from '../platform/http/route.ts';
-import { newId } from '../platform/ids.ts';
+import { isId, newId } from '../platform/ids.ts';
 import type { Work } from '../platform/work.ts';
 import { signAccessToken, signedOut } from './access-tokens.ts';
 import type { SessionRow } from './schema.ts';
@@ -44,7 +43,7 @@ export async function startSession(
 /** A refresh token works until its successor is used, and always gives the same one, so a lost reply signs nobody out. */
 export async function refreshSession(context: Context, given: string): Promise<Tokens> {
   const [sessionId = ''] = given.split('.');
-  if (!isUuid(sessionId)) throw signedOut();
+  if (!isId(sessionId)) throw signedOut();
 
   // One for each key, the current one first, since a repeat may reach a node whose current key differs.
   const successors = context.keys

@@ -1,5 +1,6 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Feature } from '../platform/context.ts';
+import { inSnapshot } from '../platform/database/snapshot.ts';
 import type { Db } from '../platform/database/tables.ts';
 
 declare module '../platform/context.ts' {
@@ -58,18 +59,14 @@ export const LEDGER_CHECKS: AuditCheck[] = [
 
 /** Reads one snapshot, so it can run beside live payments. */
 export function auditBooks(db: Db, features: readonly Feature[]): Promise<string[]> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (snapshot) => {
-      const problems: string[] = [];
-      for (const check of features.flatMap((feature) => feature.audits ?? [])) {
-        const limited = sql<{
-          problem: string;
-        }>`select problem from (${check}) found limit ${MOST_PROBLEMS_PER_CHECK}`;
-        problems.push(...(await limited.execute(snapshot)).rows.map((row) => row.problem));
-      }
-      return problems;
-    });
+  return inSnapshot(db, async (snapshot) => {
+    const problems: string[] = [];
+    for (const check of features.flatMap((feature) => feature.audits ?? [])) {
+      const limited = sql<{
+        problem: string;
+      }>`select problem from (${check}) found limit ${MOST_PROBLEMS_PER_CHECK}`;
+      problems.push(...(await limited.execute(snapshot)).rows.map((row) => row.problem));
+    }
+    return problems;
+  });
 }

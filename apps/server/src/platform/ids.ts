@@ -1,4 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
+import { Id } from '@naira/contract';
+import { type Day, addDays, startOfDay } from '@naira/rules';
+import { Check } from 'typebox/value';
 import { NIL, v7 } from 'uuid';
 
 /** Crockford's base 32, which leaves out the letters that are misread: I, L, O and U. */
@@ -26,6 +29,19 @@ export function newId(now: Date): string {
 export function firstIdAt(moment: Date): string {
   const time = Math.max(0, moment.getTime()).toString(16).padStart(12, '0');
   return `${time.slice(0, 8)}-${time.slice(8)}${NIL.slice(13)}`;
+}
+
+export function firstIdOn(day: Day): string {
+  return firstIdAt(startOfDay(day));
+}
+
+export function firstIdAfter(day: Day): string {
+  return firstIdOn(addDays(day, 1));
+}
+
+/** Whether text may be compared with a `uuid` column, which would fail the query on anything else. */
+export function isId(text: string): boolean {
+  return Check(Id, text);
 }
 
 /** An unguessable code for people to read out and type. */

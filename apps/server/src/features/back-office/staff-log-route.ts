@@ -1,9 +1,8 @@
 import type { NamedPerson } from '@naira/contract';
-import { addDays, startOfDay } from '@naira/rules';
 import { namedCustomer, namedStaff } from '../../identity/named-people.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { type Route, route } from '../../platform/http/route.ts';
-import { firstIdAt } from '../../platform/ids.ts';
+import { firstIdAfter } from '../../platform/ids.ts';
 
 export const staffLogRoute: Route = route('GET /ops/v1/staff-log', ({ db }, { query }) => {
   let entries = db
@@ -15,6 +14,6 @@ export const staffLogRoute: Route = route('GET /ops/v1/staff-log', ({ db }, { qu
     ]);
   if (query.customerId) entries = entries.where('userId', '=', query.customerId);
   if (query.staffId) entries = entries.where('staffId', '=', query.staffId);
-  if (query.to) entries = entries.where('id', '<', firstIdAt(startOfDay(addDays(query.to, 1))));
+  if (query.to) entries = entries.where('id', '<', firstIdAfter(query.to));
   return pageOf(entries, query, (row) => ({ ...row, createdAt: row.createdAt.toISOString() }));
 });

@@ -10,7 +10,6 @@ import {
   formatNairaShort,
   lagosDay,
   objectToBet,
-  startOfDay,
   sumKobo,
 } from '@naira/rules';
 import { heed } from '../../checkout/may-pay.ts';
@@ -19,7 +18,7 @@ import { withBooks } from '../../ledger/locking.ts';
 import { notify } from '../../operations/notify.ts';
 import type { Context } from '../../platform/context.ts';
 import { type Db, toJson } from '../../platform/database/tables.ts';
-import { firstIdAt } from '../../platform/ids.ts';
+import { firstIdOn } from '../../platform/ids.ts';
 
 /** The limit comes with the wallet's lock, so only a customer who has one costs a query. */
 export async function requireWithinBettingLimit(
@@ -73,7 +72,7 @@ async function recentBetting(db: Db, userId: string, now: Date): Promise<Kobo> {
     .select('amountKobo')
     .where('userId', '=', userId)
     .where('type', '=', 'bill')
-    .where('id', '>=', firstIdAt(startOfDay(addDays(lagosDay(now), 1 - BETTING_LIMIT_DAYS))))
+    .where('id', '>=', firstIdOn(addDays(lagosDay(now), 1 - BETTING_LIMIT_DAYS)))
     .where('category', '=', 'betting')
     .where('status', 'in', ['pending', 'successful'])
     .execute();

@@ -1,5 +1,5 @@
 import type { ResponseOf } from '@naira/contract';
-import { addDays, startOfDay, sumKobo } from '@naira/rules';
+import { sumKobo } from '@naira/rules';
 import { presentUser } from '../../identity/customers.ts';
 import { namedCustomer } from '../../identity/named-people.ts';
 import { summariseTransaction } from '../../ledger/present-transaction.ts';
@@ -7,7 +7,7 @@ import { readWallet } from '../../ledger/wallets.ts';
 import type { Context, Feature } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { DONE, route } from '../../platform/http/route.ts';
-import { firstIdAt } from '../../platform/ids.ts';
+import { firstIdAfter } from '../../platform/ids.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { adjustment, proposeAdjustment } from './adjustments.ts';
 import { changeFreeze } from './freeze.ts';
@@ -24,7 +24,7 @@ export const customerDesk: Feature = {
     route('GET /ops/v1/customers/:id/transactions', ({ db }, { params, query }) => {
       let rows = db.selectFrom('transactions').selectAll().where('userId', '=', params.id);
       if (query.type) rows = rows.where('type', '=', query.type);
-      if (query.to) rows = rows.where('id', '<', firstIdAt(startOfDay(addDays(query.to, 1))));
+      if (query.to) rows = rows.where('id', '<', firstIdAfter(query.to));
       return pageOf(rows, query, summariseTransaction);
     }),
     route('POST /ops/v1/customers/:id/freeze', (context, { staff, params, body }) =>

@@ -1,9 +1,9 @@
-import { type FoundCustomer, Id, type ResponseOf } from '@naira/contract';
+import type { FoundCustomer, ResponseOf } from '@naira/contract';
 import { parseDigits, parsePhone, parseTypedCode, plainText } from '@naira/rules';
 import { sql } from 'kysely';
-import { Check } from 'typebox/value';
 import { summariseTransaction } from '../../ledger/present-transaction.ts';
 import type { Db } from '../../platform/database/tables.ts';
+import { isId } from '../../platform/ids.ts';
 import { namedLike } from './name-search.ts';
 
 const MOST_FOUND = 30;
@@ -15,7 +15,7 @@ export const searchSchema = 'create index on users (lower(email));';
 /** Text can be several things at once (an account number is also a phone without its 0), so every reading is tried. */
 export async function search(db: Db, typed: string): Promise<ResponseOf<'GET /ops/v1/search'>> {
   const text = plainText(typed).replace(LABEL, '');
-  const id = Check(Id, text) ? text : null;
+  const id = isId(text) ? text : null;
   const [customers, transactions, cases] = await Promise.all([
     findCustomers(db, text, id),
     db

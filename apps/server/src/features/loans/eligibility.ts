@@ -7,12 +7,11 @@ import {
   judgeBorrower,
   lagosDay,
   outstandingPrincipal,
-  startOfDay,
   sumKobo,
 } from '@naira/rules';
 import { type RawBuilder, sql } from 'kysely';
 import type { UserRow } from '../../identity/schema.ts';
-import { firstIdAt } from '../../platform/ids.ts';
+import { firstIdOn } from '../../platform/ids.ts';
 import type { Work } from '../../platform/work.ts';
 import { readOpenLoans, scheduleOf, hasLapsed } from './loan-rows.ts';
 
@@ -23,7 +22,7 @@ export type Reading = Pick<Work, 'context' | 'db' | 'now'>;
 export const IS_INFLOW = sql<boolean>`(status = 'successful' and (type = 'pos_settlement' or (type = 'credit' and category = 'bank')))`;
 
 export function isInInflowWindow(userId: string, today: Day): RawBuilder<boolean> {
-  return sql`(user_id = ${userId} and id >= ${firstIdAt(startOfDay(firstInflowDay(today)))})`;
+  return sql`(user_id = ${userId} and id >= ${firstIdOn(firstInflowDay(today))})`;
 }
 
 /** `exceptLoanId` is an application that is being checked again, and must not count against itself. */

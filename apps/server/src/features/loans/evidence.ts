@@ -14,7 +14,7 @@ import {
 } from '@naira/rules';
 import { sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
-import type { Db } from '../../platform/database/tables.ts';
+import { type Db, lagosDayOf } from '../../platform/database/tables.ts';
 import { assess } from './decide.ts';
 import { IS_INFLOW, isInInflowWindow } from './eligibility.ts';
 import { readLoan } from './loan-rows.ts';
@@ -45,7 +45,7 @@ async function readInflows(
   const inWindow = isInInflowWindow(userId, today);
   const [byDay, byParty] = await Promise.all([
     sql<InflowEvidence['days'][number]>`
-      select (created_at at time zone 'Africa/Lagos')::date as day,
+      select ${lagosDayOf('createdAt')} as day,
         coalesce(sum(amount_kobo) filter (where type = 'credit'), 0)::bigint bank_kobo,
         coalesce(sum(amount_kobo) filter (where type = 'pos_settlement'), 0)::bigint pos_kobo
       from transactions where ${inWindow} and ${IS_INFLOW} group by 1`.execute(db),
@@ -74,7 +74,7 @@ async function readInflows(
 
 async function readRecord(db: Db, userId: string, exceptLoanId: string): Promise<CreditRecord> {
   const { rows } = await sql<CreditRecord>`
-    select users.id user_id, (users.created_at at time zone 'Africa/Lagos')::date joined_on,
+    select users.id user_id, ${lagosDayOf('users.createdAt')} joined_on,
       count(*) filter (where status = 'repaid') loans_repaid,
       count(next_due_on) loans_running,
       coalesce(sum(instalments_missed), 0) instalments_missed,

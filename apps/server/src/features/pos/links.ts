@@ -5,6 +5,7 @@ import { readCustomer } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { GuardedAction } from '../../operations/approvals.ts';
 import { notify } from '../../operations/notify.ts';
+import { lockName } from '../../platform/database/named-lock.ts';
 import type { TerminalRow } from './schema.ts';
 import { EARLIEST_DAY, LATEST_DAY, posChanged, readTerminal } from './terminal-rows.ts';
 
@@ -12,7 +13,7 @@ export type Codes = Pick<TerminalRow, 'serial' | 'terminalId'>;
 
 /** Links change seldom, and one change reads several rows, so they take turns. */
 export async function lockLinks(books: Books): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('pos links'))`.execute(books.db);
+  await lockName(books.db, 'pos links');
 }
 
 /** A link decides whose balance the takings reach, so one person alone could send them to a friend. */

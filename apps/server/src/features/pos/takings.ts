@@ -1,9 +1,9 @@
 import type { PosDay, PosSale, PosSettlement, QueryOf } from '@naira/contract';
-import { type Day, ZERO_KOBO, addDays, settlementTimeFor, startOfDay } from '@naira/rules';
+import { type Day, ZERO_KOBO, addDays, settlementTimeFor } from '@naira/rules';
 import { sql } from 'kysely';
 import { type Page, pageOf } from '../../platform/database/paging.ts';
 import type { Db } from '../../platform/database/tables.ts';
-import { firstIdAt } from '../../platform/ids.ts';
+import { firstIdAfter, firstIdOn } from '../../platform/ids.ts';
 import type { TerminalRow } from './schema.ts';
 import { saleCounts, saleIsReversed } from './terminal-rows.ts';
 
@@ -96,8 +96,8 @@ export async function listSales(
     .selectFrom('posSales as sale')
     .select(['id', 'rrn', 'soldAt', 'amountKobo', 'chargeKobo', 'cardLast4', 'status'])
     .where('terminalId', '=', link.terminalId)
-    .where('id', '>=', firstIdAt(startOfDay(owned[0])))
-    .where('id', '<', firstIdAt(startOfDay(addDays(owned[1], 1))))
+    .where('id', '>=', firstIdOn(owned[0]))
+    .where('id', '<', firstIdAfter(owned[1]))
     // A reversal stands in for the sale that it undid.
     .where(sql<boolean>`not (status = 'approved' and ${saleIsReversed})`);
   return pageOf(sales, query, (sale) => ({ ...sale, soldAt: sale.soldAt.toISOString() }));

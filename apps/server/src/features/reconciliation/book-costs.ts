@@ -2,6 +2,7 @@ import { kobo } from '@naira/rules';
 import { sql } from 'kysely';
 import type { Books } from '../../ledger/books.ts';
 import type { AuditCheck } from '../../ledger/audit.ts';
+import { lockName } from '../../platform/database/named-lock.ts';
 import type { Db } from '../../platform/database/tables.ts';
 
 /** Each running total is cut to whole kobo, never a single fee, so fractions add up and none is lost. */
@@ -17,7 +18,7 @@ async function totals(db: Db): Promise<{ providerFees: number; providerCommissio
 
 /** Books whatever `save` changes in the totals, so a day that is run again is corrected and never booked twice. */
 export async function bookCosts(books: Books, id: string, save: () => Promise<unknown>): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended('provider costs', 0))`.execute(books.db);
+  await lockName(books.db, 'provider costs');
   const before = await totals(books.db);
   await save();
   const after = await totals(books.db);

@@ -1,9 +1,9 @@
-import { type Day, addDays, startOfDay } from '@naira/rules';
+import type { Day } from '@naira/rules';
 import { orderFor } from '../../checkout/provider-calls.ts';
 import type { TransactionRow } from '../../ledger/schema.ts';
 import { everyItem } from '../../platform/database/paging.ts';
 import type { Db } from '../../platform/database/tables.ts';
-import { firstIdAt } from '../../platform/ids.ts';
+import { firstIdAfter, firstIdOn } from '../../platform/ids.ts';
 import type { Movement } from '../../providers/provider-account.ts';
 
 export interface OurMovement {
@@ -14,7 +14,7 @@ export interface OurMovement {
 
 /** All that our books say passed through a provider on a day. */
 export async function* ourMovements(db: Db, day: Day): AsyncGenerator<OurMovement> {
-  const [first, end] = [firstIdAt(startOfDay(day)), firstIdAt(startOfDay(addDays(day, 1)))];
+  const [first, end] = [firstIdOn(day), firstIdAfter(day)];
   const transactions = db
     .selectFrom('transactions')
     .selectAll()

@@ -1,11 +1,11 @@
 import { SECOND_MS, later } from '@naira/rules';
 import { type RawBuilder, sql } from 'kysely';
 import type { Books } from '../../ledger/books.ts';
+import { lagosDayOf } from '../../platform/database/tables.ts';
 import { firstIdAt } from '../../platform/ids.ts';
 
 /** Most payments conclude within this of starting, and so are found by their ids alone. */
 const USUAL_LIFE_MS = 15 * SECOND_MS;
-const LAGOS_DAY = sql`(created_at at time zone interval '+01:00')::date`;
 
 /** From the beginning if `from` is null, and to the present if `to` is. */
 export interface Stretch {
@@ -39,7 +39,7 @@ function touchedSince(from: Date): RawBuilder<unknown> {
 
 function byDayAndAccount(entries: RawBuilder<unknown>): RawBuilder<unknown> {
   return sql`
-    select ${LAGOS_DAY} as day, split_part(account, ':', 1) as account, sum(change_kobo)::bigint as change_kobo
+    select ${lagosDayOf('createdAt')} as day, split_part(account, ':', 1) as account, sum(change_kobo)::bigint as change_kobo
     from (${entries}) entries,
       lateral (values (destination, amount_kobo), (source, -amount_kobo)) side (account, change_kobo)
     group by 1, 2`;
@@ -65,7 +65,7 @@ export const unownedChanges = byDayAndAccount(sql`select * from entries where us
  */
 export function transactionChanges(stretch: Stretch): RawBuilder<unknown> {
   return sql`
-    select ${LAGOS_DAY} as day, type,
+    select ${lagosDayOf('createdAt')} as day, type,
       count(*) filter (where step in ('debited', 'credited')) as started,
       sum(success)::bigint as successful,
       count(*) filter (where step = 'refunded') as unpaid,

@@ -1,6 +1,7 @@
 import { SECOND_MS, later } from '@naira/rules';
 import { type RawBuilder, sql } from 'kysely';
 import type { Context } from '../../platform/context.ts';
+import { inSnapshot } from '../../platform/database/snapshot.ts';
 import type { Db } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/due-work.ts';
 import { transact } from '../../platform/work.ts';
@@ -91,18 +92,14 @@ export function readTotals<Result>(
   { db }: Context,
   read: (totals: Totals) => Promise<Result>,
 ): Promise<Result> {
-  return db
-    .transaction()
-    .setIsolationLevel('repeatable read')
-    .setAccessMode('read only')
-    .execute(async (snapshot) => {
-      await WITHOUT_JIT.execute(snapshot);
-      const { rolledTo } = await snapshot.selectFrom('rollUp').select('rolledTo').executeTakeFirstOrThrow();
-      const since = { from: rolledTo, to: null };
-      return read({
-        db: snapshot,
-        accountDays: sql`(select * from account_days union all ${accountChanges(since)} union all ${unownedChanges})`,
-        transactionDays: sql`(select * from transaction_days union all ${transactionChanges(since)})`,
-      });
+  return inSnapshot(db, async (snapshot) => {
+    await WITHOUT_JIT.execute(snapshot);
+    const { rolledTo } = await snapshot.selectFrom('rollUp').select('rolledTo').executeTakeFirstOrThrow();
+    const since = { from: rolledTo, to: null };
+    return read({
+      db: snapshot,
+      accountDays: sql`(select * from account_days union all ${accountChanges(since)} union all ${unownedChanges})`,
+      transactionDays: sql`(select * from transaction_days union all ${transactionChanges(since)})`,
     });
+  });
 }

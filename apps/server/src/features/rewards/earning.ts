@@ -1,10 +1,10 @@
 import { type Kobo, formatNairaShort, nameWithInitial } from '@naira/rules';
-import { sql } from 'kysely';
 import { readCustomer } from '../../identity/customers.ts';
 import type { UserRow } from '../../identity/schema.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { TransactionRow } from '../../ledger/schema.ts';
 import { notify } from '../../operations/notify.ts';
+import { lockName, shareName } from '../../platform/database/named-lock.ts';
 import { type Db, anyOf } from '../../platform/database/tables.ts';
 
 /** Runs on every batch of payments, so it costs one statement, and none if no payment could qualify. */
@@ -76,11 +76,11 @@ export async function rehashIdentity({ db }: Books, currentHash: string, allHash
 
 /** Earning does not hold the referrer's wallet, so this keeps a commission from landing while their deletion is decided. */
 export async function holdOffEarning(db: Db, referrerId: string): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${referrerId}, 0))`.execute(db);
+  await lockName(db, `earn ${referrerId}`);
 }
 
 async function mayEarn(db: Db, referrerId: string, { identityHash }: UserRow): Promise<boolean> {
-  await sql`select pg_advisory_xact_lock_shared(hashtextextended(${referrerId}, 0))`.execute(db);
+  await shareName(db, `earn ${referrerId}`);
   const referrer = await readCustomer(db, referrerId);
   if (referrer.deletionRequestedAt || referrer.identityHash === identityHash) return false;
   return !(await db

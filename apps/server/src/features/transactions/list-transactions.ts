@@ -1,10 +1,10 @@
 import type { QueryOf } from '@naira/contract';
-import { addDays, plainText, startOfDay } from '@naira/rules';
+import { plainText } from '@naira/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import type { TransactionRow } from '../../ledger/schema.ts';
 import { DEFAULT_PAGE, type Page, pageOf } from '../../platform/database/paging.ts';
 import { type Db, type Tables, anyOf } from '../../platform/database/tables.ts';
-import { firstIdAt } from '../../platform/ids.ts';
+import { firstIdAfter, firstIdOn, isId } from '../../platform/ids.ts';
 import { SEARCHED_COLUMNS, searchMatcher } from './search-match.ts';
 
 type Filters = QueryOf<'GET /v1/transactions'>;
@@ -19,7 +19,6 @@ create index on transactions (user_id, status, id) where status in ('failed', 'r
 /** What no index answers is found by reading these many rows in turn, until the page is full. */
 const SCAN_STEPS = [100, 400, 1500];
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const WHOLE_REFERENCE = /^\S{12,}$/;
 
 /** Newest first. A page can be short, or empty, and still have a cursor to go on from. */
@@ -30,8 +29,8 @@ export async function listTransactions(
 ): Promise<Page<TransactionRow>> {
   const { from, to, reference } = filters;
   let own: Query = db.selectFrom('transactions').where('userId', '=', userId);
-  if (from) own = own.where('id', '>=', firstIdAt(startOfDay(from)));
-  if (to) own = own.where('id', '<', firstIdAt(startOfDay(addDays(to, 1))));
+  if (from) own = own.where('id', '>=', firstIdOn(from));
+  if (to) own = own.where('id', '<', firstIdAfter(to));
   if (reference) return scan(db, withReference(own, reference), filters);
 
   const search = plainText(filters.search ?? '');
@@ -45,7 +44,7 @@ export async function listTransactions(
 }
 
 function withReference(query: Query, reference: string): Query {
-  const ours = UUID.test(reference) ? { reference, id: reference } : {};
+  const ours = isId(reference) ? { reference, id: reference } : {};
   return query.where((where) => where.or({ ...ours, providerReference: reference }));
 }
 

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { lockName } from '../../platform/database/named-lock.ts';
 import { type Db, anyOf } from '../../platform/database/tables.ts';
 
 /** Puts every hash of one BVN or NIN under the current key, so that a change of key cannot verify it twice. */
@@ -7,7 +8,7 @@ export async function rehashIdentity(db: Db, identityHash: string, allHashes: st
   if (earlier.length === 0) return;
 
   // The same lock on every node, whichever key is current there.
-  await sql`select pg_advisory_xact_lock(hashtextextended(${allHashes.toSorted()[0]}, 1))`.execute(db);
+  await lockName(db, `rehash ${allHashes.toSorted()[0]}`);
   // Checks first: this waits for one that is being verified, whose customer the next statement then sees.
   await db
     .updateTable('kycChecks')

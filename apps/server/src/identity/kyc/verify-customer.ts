@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import type { Books } from '../../ledger/books.ts';
 import { attachVirtualAccount, readWallet } from '../../ledger/wallets.ts';
 import type { Context } from '../../platform/context.ts';
+import { lockName } from '../../platform/database/named-lock.ts';
 import { type Db, anyOf } from '../../platform/database/tables.ts';
 import type { Keys } from '../../platform/keys.ts';
 import type { AccountHolder, VirtualAccount } from '../../providers/payments-provider.ts';
@@ -61,7 +62,7 @@ export async function verifyCustomer(
   { identityHash, idLast4 }: Identity,
   account: VirtualAccount | undefined,
 ): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtextextended(${identityHash}, 0))`.execute(books.db);
+  await lockName(books.db, `verify ${identityHash}`);
   if (await isIdentityTaken(books.db, [identityHash])) throw new IdentityTaken();
 
   if (account) await attachVirtualAccount(books.db, user.id, account);

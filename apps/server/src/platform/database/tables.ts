@@ -1,3 +1,4 @@
+import type { Day } from '@naira/rules';
 import { type Kysely, type RawBuilder, sql } from 'kysely';
 
 /** Each module declares its own tables into this, beside the migration that makes them. */
@@ -16,4 +17,9 @@ export function toJson<Value>(value: Value): RawBuilder<Value> {
 /** For `where(column, '=', anyOf(ids))`: one parameter however long the list is, and an empty list is allowed. */
 export function anyOf(values: readonly string[]): RawBuilder<string> {
   return sql`any(${values})`;
+}
+
+/** `lagosDay` in SQL, of the column that `column` names. */
+export function lagosDayOf(column: string): RawBuilder<Day> {
+  return sql`(${sql.ref(column)} at time zone interval '+01:00')::date`;
 }
