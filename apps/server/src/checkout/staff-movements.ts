@@ -1,14 +1,12 @@
 import { Refusal } from '@naira/contract';
 import { type Kobo, formatNaira } from '@naira/rules';
-import { readCustomer } from '../identity/customers.ts';
+import { requireStaying } from '../identity/customers.ts';
 import { readWallet } from '../ledger/wallets.ts';
 import type { Db } from '../platform/database/tables.ts';
 
 /** Staff move money only in open accounts, and never below zero. Check when asking, and again under the lock. */
 export async function requireMovable(db: Db, now: Date, userId: string, debitKobo?: Kobo): Promise<void> {
-  if ((await readCustomer(db, userId)).deletionRequestedAt) {
-    throw new Refusal('account_frozen', 'This account is being deleted, so no money can move in it.');
-  }
+  await requireStaying(db, userId, 'take or pay money');
   const { balanceKobo } = await readWallet(db, userId, now);
   if (debitKobo && debitKobo > balanceKobo) {
     throw new Refusal(

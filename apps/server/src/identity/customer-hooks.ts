@@ -1,4 +1,5 @@
 import type { Books } from '../ledger/books.ts';
+import type { Context } from '../platform/context.ts';
 
 declare module '../platform/context.ts' {
   /** What a feature tells the parts that speak for the whole customer, none of which knows it by name. */
@@ -19,6 +20,9 @@ declare module '../platform/context.ts' {
     exportData?: (context: Context, userId: string) => Promise<Record<string, unknown>>;
   }
 }
+
+/** What `erase` leaves in a field that cannot be empty. */
+export const ERASED = 'Erased';
 
 export interface DeletionBlocker {
   code: string;

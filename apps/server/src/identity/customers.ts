@@ -68,6 +68,12 @@ export function readCustomer(db: Db, userId: string): Promise<UserRow> {
     .executeTakeFirstOrThrow(notFound('customer'));
 }
 
+/** Refuses an account that is being deleted. `action` completes "so it cannot …". */
+export async function requireStaying(db: Db, userId: string, action: string): Promise<void> {
+  if ((await readCustomer(db, userId)).deletionRequestedAt)
+    throw new Refusal('account_frozen', `This account is being deleted, so it cannot ${action}.`);
+}
+
 /** The id of the customer whose code was typed; null if none was typed. */
 export async function findReferrer(db: Db, typedCode = ''): Promise<string | null> {
   const code = plainText(typedCode).replace(/[\s-]/g, '').toUpperCase();

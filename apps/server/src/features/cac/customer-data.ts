@@ -1,11 +1,9 @@
 import { cacFilingName } from '@naira/rules';
-import type { DeletionBlocker } from '../../identity/customer-hooks.ts';
+import { type DeletionBlocker, ERASED } from '../../identity/customer-hooks.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { Context } from '../../platform/context.ts';
 import { everyItem } from '../../platform/database/paging.ts';
 import { presentFiling, readOpenFilings, saveFiling } from './filings.ts';
-
-const ERASED = 'Erased';
 
 export async function filingBlockers({ db }: Books, userId: string): Promise<DeletionBlocker[]> {
   return (await readOpenFilings(db, userId)).map((filing) => ({

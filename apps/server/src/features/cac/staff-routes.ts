@@ -2,14 +2,13 @@ import type { NamedPerson, StaffCacFiling } from '@naira/contract';
 import { OPEN_CAC_STATUSES } from '@naira/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import { namedCustomer } from '../../identity/named-people.ts';
-import { logStaffAction } from '../../operations/staff-log.ts';
+import { logStaffActionAlone } from '../../operations/staff-log.ts';
 import type { Context } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import type { Db, Tables } from '../../platform/database/tables.ts';
 import { readFile } from '../../platform/files/file-store.ts';
 import { type Route, type StaffMember, route } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
-import { transact } from '../../platform/work.ts';
 import { certificateOf, checkCertificate } from './certificate.ts';
 import { documentIdsOf } from './check-details.ts';
 import { actOnFiling, approve, decide } from './decide.ts';
@@ -70,5 +69,5 @@ async function showFiling(db: Db, id: string): Promise<StaffCacFiling> {
 
 function logLook(context: Context, staff: StaffMember, filing: FilingRow, what: string): Promise<void> {
   const entry = { action: `Looked at ${what} in a CAC filing`, userId: filing.userId, subject: filing.id };
-  return transact(context, (work) => logStaffAction(work, staff, entry));
+  return logStaffActionAlone(context, staff, entry);
 }

@@ -5,10 +5,9 @@ import { applyReport } from '../../checkout/resolve.ts';
 import type { Books } from '../../ledger/books.ts';
 import { propose } from '../../operations/approvals.ts';
 import type { CaseRow } from '../../operations/schema.ts';
-import { logStaffAction } from '../../operations/staff-log.ts';
+import { logStaffActionAlone } from '../../operations/staff-log.ts';
 import type { Context } from '../../platform/context.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
-import { transact } from '../../platform/work.ts';
 import type { Outcome } from '../../providers/payments-provider.ts';
 import { caseDecision, paymentOf, readOpenCase } from './case-decisions.ts';
 
@@ -36,13 +35,11 @@ export async function checkNow(
   caseId: string,
 ): Promise<ResponseOf<'POST /ops/v1/cases/:id/check'>> {
   const item = await readOpenCase(context.db, caseId, UNANSWERED);
-  await transact(context, (work) =>
-    logStaffAction(work, staff, {
-      action: 'Checked a payment with the provider',
-      userId: item.userId,
-      subject: item.subject,
-    }),
-  );
+  await logStaffActionAlone(context, staff, {
+    action: 'Checked a payment with the provider',
+    userId: item.userId,
+    subject: item.subject,
+  });
   const { status, nextCheckAt } = await checkWithProvider(context, await paymentOf(context.db, item));
   return { status, isSettled: nextCheckAt === null };
 }

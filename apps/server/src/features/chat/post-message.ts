@@ -1,9 +1,9 @@
 import { Refusal } from '@naira/contract';
+import { readTransaction } from '../../ledger/read-transactions.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import { requireFile } from '../../platform/files/file-store.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
-import { notFound } from '../../platform/not-found.ts';
 import type { Work } from '../../platform/work.ts';
 import { CHAT_PHOTO, type MessageRow, type ThreadRow } from './schema.ts';
 import { changeThread, lockThread } from './threads.ts';
@@ -63,13 +63,7 @@ async function checkContent({ db }: Work, userId: string, given: NewMessage): Pr
   if (isNote && photoId)
     throw new Refusal('invalid_input', 'A private note takes no photo.', { field: 'photoId' });
   if (photoId) await requireFile(db, { id: photoId, userId, purpose: CHAT_PHOTO });
-  if (transactionId) {
-    await db
-      .selectFrom('transactions')
-      .select('id')
-      .where((where) => where.and({ id: transactionId, userId }))
-      .executeTakeFirstOrThrow(notFound('transaction'));
-  }
+  if (transactionId) await readTransaction(db, { id: transactionId, userId });
 }
 
 function effectOn(thread: ThreadRow, { id, isNote, staffId }: MessageRow): Partial<ThreadRow> {

@@ -1,16 +1,12 @@
 import type { ChatMessage } from '@naira/contract';
 import { summariseTransaction } from '../../ledger/present-transaction.ts';
-import { type Page, pageOf } from '../../platform/database/paging.ts';
+import { type Page, type Paging, pageOf } from '../../platform/database/paging.ts';
 import { type Db, anyOf } from '../../platform/database/tables.ts';
 import { notFound } from '../../platform/not-found.ts';
 import type { MessageRow } from './schema.ts';
 import type { Side } from './threads.ts';
 
-interface Selection {
-  id?: string;
-  cursor?: string;
-  limit?: number;
-}
+type Selection = Paging & { id?: string };
 
 /** A thread as one side sees it, newest first. */
 export async function readMessages(

@@ -1,10 +1,10 @@
 import { Refusal } from '@naira/contract';
+import { readMember } from '../../identity/staff/members.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import { cleanPhoto } from '../../platform/files/clean-photo.ts';
 import { readFile, storeFile } from '../../platform/files/file-store.ts';
 import { DONE, type Route, route } from '../../platform/http/route.ts';
-import { notFound } from '../../platform/not-found.ts';
-import { type Work, transact } from '../../platform/work.ts';
+import { transact } from '../../platform/work.ts';
 import { readInbox, readThread } from './inbox.ts';
 import { postMessage } from './post-message.ts';
 import { readMessage, readMessages } from './read-messages.ts';
@@ -38,7 +38,7 @@ export const staffRoutes: Route[] = [
   }),
   route('POST /ops/v1/chats/:id/assignment', (context, { staff, params, body }) =>
     transact(context, async (work) => {
-      const name = body.staffId ? await agentName(work, body.staffId) : 'nobody';
+      const name = body.staffId ? (await readMember(work.db, body.staffId)).name : 'nobody';
       await lockThread(work, params.id);
       await changeThread(work, params.id, { assignedTo: body.staffId });
       logStaffAction(work, staff, { action: `Assigned the chat to ${name}`, userId: params.id });
@@ -69,13 +69,3 @@ export const staffRoutes: Route[] = [
     return { contentType: photo.contentType, body: photo.bytes };
   }),
 ];
-
-async function agentName({ db }: Work, staffId: string): Promise<string> {
-  const { name } = await db
-    .selectFrom('staff')
-    .select('name')
-    .where('id', '=', staffId)
-    .where('disabledAt', 'is', null)
-    .executeTakeFirstOrThrow(notFound('member of staff'));
-  return name;
-}

@@ -1,3 +1,4 @@
+import { ERASED } from '../../identity/customer-hooks.ts';
 import { readCustomer } from '../../identity/customers.ts';
 import type { UserRow } from '../../identity/schema.ts';
 import type { Books } from '../../ledger/books.ts';
@@ -5,7 +6,7 @@ import { queueChanged } from '../../operations/queues.ts';
 import { failedMessagesQueue } from '../../operations/send-messages.ts';
 import { toJson } from '../../platform/database/tables.ts';
 import { randomCode } from '../../platform/ids.ts';
-import { ERASED, sealRecord } from './sealed-record.ts';
+import { sealRecord } from './sealed-record.ts';
 import type { DeletionRow } from './schema.ts';
 
 /** Seals who the customer was, and removes them from everything else. */

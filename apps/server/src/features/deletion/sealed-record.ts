@@ -1,4 +1,5 @@
 import { HOUR_MS, inLagos } from '@naira/rules';
+import { ERASED } from '../../identity/customer-hooks.ts';
 import type { UserRow } from '../../identity/schema.ts';
 import type { Books } from '../../ledger/books.ts';
 import { readWallet } from '../../ledger/wallets.ts';
@@ -8,8 +9,6 @@ import type { Job } from '../../platform/due-work.ts';
 import { notFound } from '../../platform/not-found.ts';
 import { type Work, transact } from '../../platform/work.ts';
 import type { DeletionRow } from './schema.ts';
-
-export const ERASED = 'Erased';
 
 const SEALED_YEARS = 5;
 const IDENTITY_PURPOSES = ['selfie', 'id_photo', 'signature'];

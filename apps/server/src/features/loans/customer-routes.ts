@@ -3,7 +3,7 @@ import { fullName } from '@naira/rules';
 import { paymentRoute } from '../../checkout/pay.ts';
 import { readCustomer } from '../../identity/customers.ts';
 import type { UserRow } from '../../identity/schema.ts';
-import { summariseTransaction } from '../../ledger/present-transaction.ts';
+import { historyOf } from '../../ledger/read-transactions.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { type Route, route } from '../../platform/http/route.ts';
 import { answerRequest } from './answer-request.ts';
@@ -44,11 +44,7 @@ export const customerRoutes: Route[] = [
   paymentRoute('POST /v1/loans/:id/repayments', loanRepayment),
   route('GET /v1/loans/:id/transactions', async ({ db }, { userId, params, query }) => {
     const { id } = await readLoan(db, { id: params.id, userId });
-    return pageOf(
-      db.selectFrom('transactions').selectAll().where('subjectId', '=', id),
-      query,
-      summariseTransaction,
-    );
+    return historyOf(db, id, query);
   }),
   route('GET /v1/guarantor-requests', async (context, { userId, query }) => {
     const requests = context.db.selectFrom('guarantorRequests').selectAll().where('guarantorId', '=', userId);

@@ -1,4 +1,5 @@
 import type { Context, Feature } from '../../platform/context.ts';
+import { countUpTo } from '../../platform/database/count-up-to.ts';
 import { LOAN_CHECKS } from './audits.ts';
 import { eraseLoanDetails, exportLoans, loanBlockers } from './customer-data.ts';
 import { customerRoutes } from './customer-routes.ts';
@@ -31,12 +32,13 @@ export const loans: Feature = {
   exportData: exportLoans,
 };
 
-async function countUnanswered({ db, clock }: Context, guarantorId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom('guarantorRequests')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where((where) => where.and({ guarantorId, status: 'pending' }))
-    .where('expiresAt', '>', clock.now())
-    .executeTakeFirstOrThrow();
-  return count;
+function countUnanswered({ db, clock }: Context, guarantorId: string): Promise<number> {
+  return countUpTo(
+    db,
+    db
+      .selectFrom('guarantorRequests')
+      .select('id')
+      .where((where) => where.and({ guarantorId, status: 'pending' }))
+      .where('expiresAt', '>', clock.now()),
+  );
 }

@@ -3,15 +3,15 @@ import {
   BASIS_POINTS,
   ZERO_KOBO,
   arrearsOn,
-  fullName,
   lagosDay,
   loanSchedule,
   loanTotal,
   nominalAprBps,
   sumKobo,
 } from '@naira/rules';
+import { readNames } from '../../identity/named-people.ts';
 import type { Context } from '../../platform/context.ts';
-import { type Db, anyOf } from '../../platform/database/tables.ts';
+import { anyOf } from '../../platform/database/tables.ts';
 import { hasLapsed, isApplication, scheduleOf, statusAt } from './loan-rows.ts';
 import type { GuarantorRequestRow, LoanRow } from './schema.ts';
 
@@ -30,7 +30,7 @@ export async function presentLoans({ db, clock }: Context, loans: LoanRow[]): Pr
       .where('subject', '=', loanIds)
       .execute(),
   ]);
-  const nameOf = await readNames(db, requests);
+  const nameOf = await readNames(db, partiesTo(requests));
 
   return loans.map((loan) => ({
     ...presentTerms(loan, now),
@@ -54,7 +54,7 @@ export async function presentRequests(
   const loanIds = anyOf(requests.map(({ loanId }) => loanId));
   const [loans, nameOf] = await Promise.all([
     db.selectFrom('loans').selectAll().where('id', '=', loanIds).execute(),
-    readNames(db, requests),
+    readNames(db, partiesTo(requests)),
   ]);
 
   return requests.map((request) => {
@@ -114,13 +114,6 @@ function presentGuarantor(
   };
 }
 
-async function readNames(db: Db, requests: GuarantorRequestRow[]): Promise<(userId: string) => string> {
-  const userIds = requests.flatMap(({ borrowerId, guarantorId }) => [borrowerId, guarantorId]);
-  const people = await db
-    .selectFrom('users')
-    .select(['id', 'firstName', 'lastName'])
-    .where('id', '=', anyOf(userIds))
-    .execute();
-  const names = new Map(people.map((person) => [person.id, fullName(person)]));
-  return (userId) => names.get(userId) ?? '';
+function partiesTo(requests: GuarantorRequestRow[]): string[] {
+  return requests.flatMap(({ borrowerId, guarantorId }) => [borrowerId, guarantorId]);
 }

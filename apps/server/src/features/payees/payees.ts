@@ -4,7 +4,7 @@ import { withSession } from '../../identity/sessions.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { Context, Feature } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/tables.ts';
-import { type SignedInCustomer, route } from '../../platform/http/route.ts';
+import { DONE, type SignedInCustomer, route } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
 import {
   PAYMENT_FIELDS,
@@ -83,6 +83,6 @@ function markPayee(
       .values({ userId, transactionId, nickname, payeeId: payment.counterpartyId })
       .execute();
     books.changed(userId, ['payees']);
-    return { done: true };
+    return DONE;
   });
 }

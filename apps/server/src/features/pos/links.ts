@@ -1,7 +1,7 @@
 import { Refusal } from '@naira/contract';
 import { addDays } from '@naira/rules';
 import { sql } from 'kysely';
-import { readCustomer } from '../../identity/customers.ts';
+import { requireStaying } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { GuardedAction } from '../../operations/approvals.ts';
 import { notify } from '../../operations/notify.ts';
@@ -38,7 +38,7 @@ export async function declineLink(books: Books, id: string, note: string): Promi
 async function confirmLink(books: Books, id: string): Promise<void> {
   await lockLinks(books);
   const link = requireWaiting(await readTerminal(books.db, { id }));
-  await requireOpenAccount(books, link.userId);
+  await requireStaying(books.db, link.userId, 'link a terminal');
   const rivals = (await openLinksTo(books, link)).filter((rival) => rival.id !== id);
   requireFree(rivals);
   for (const rival of rivals)
@@ -116,12 +116,6 @@ export function requireFree(links: TerminalRow[]): void {
       'conflict',
       'This terminal is linked to another account. If it is yours, chat with support.',
     );
-  }
-}
-
-export async function requireOpenAccount(books: Books, userId: string): Promise<void> {
-  if ((await readCustomer(books.db, userId)).deletionRequestedAt) {
-    throw new Refusal('account_frozen', 'The account is being deleted, so it cannot link a terminal.');
   }
 }
 

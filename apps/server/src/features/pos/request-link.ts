@@ -1,8 +1,9 @@
 import { type BodyOf, Refusal } from '@naira/contract';
 import { MOST_TERMINALS, parseSerial, parseTerminalId, plainText } from '@naira/rules';
+import { requireStaying } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import { newId } from '../../platform/ids.ts';
-import { type Codes, lockLinks, openLinksTo, requireFree, requireOpenAccount } from './links.ts';
+import { type Codes, lockLinks, openLinksTo, requireFree } from './links.ts';
 import type { TerminalRow } from './schema.ts';
 import { posChanged } from './terminal-rows.ts';
 
@@ -14,7 +15,7 @@ export async function requestLink(
 ): Promise<TerminalRow> {
   const codes = parseCodes(typed);
   await lockLinks(books);
-  await requireOpenAccount(books, userId);
+  await requireStaying(books.db, userId, 'link a terminal');
   const rivals = await openLinksTo(books, codes);
   const own = rivals.find((link) => link.userId === userId);
   if (own?.serial === codes.serial && own.terminalId === codes.terminalId) return own;

@@ -1,12 +1,12 @@
 import type { OwnedPosTerminal, PosTerminal } from '@naira/contract';
-import { fullName, parseSerial } from '@naira/rules';
+import { parseSerial } from '@naira/rules';
+import { readNames } from '../../identity/named-people.ts';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
 import { propose } from '../../operations/approvals.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import type { Context } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
-import { anyOf } from '../../platform/database/tables.ts';
 import { type Route, type StaffMember, route } from '../../platform/http/route.ts';
 import { declineLink, endLink, linkApproval, requireWaiting } from './links.ts';
 import type { TerminalRow } from './schema.ts';
@@ -78,14 +78,12 @@ async function actOnLink(
 }
 
 async function withOwners(context: Context, links: TerminalRow[]): Promise<OwnedPosTerminal[]> {
-  const owners = await context.db
-    .selectFrom('users')
-    .select(['id', 'firstName', 'lastName'])
-    .where('id', '=', anyOf(links.map((link) => link.userId)))
-    .execute();
-  const names = new Map(owners.map((owner) => [owner.id, fullName(owner)]));
+  const nameOf = await readNames(
+    context.db,
+    links.map((link) => link.userId),
+  );
   return (await presentTerminals(context, links)).map((terminal) => ({
     ...terminal,
-    customer: { id: terminal.userId, name: names.get(terminal.userId) ?? '' },
+    customer: { id: terminal.userId, name: nameOf(terminal.userId) },
   }));
 }

@@ -2,7 +2,7 @@ import type { Referral, Rewards } from '@naira/contract';
 import { type Kobo, nameWithInitial } from '@naira/rules';
 import { sql } from 'kysely';
 import { readCustomer } from '../../identity/customers.ts';
-import { type Page, pageOf } from '../../platform/database/paging.ts';
+import { type Page, type Paging, pageOf } from '../../platform/database/paging.ts';
 import type { Db } from '../../platform/database/tables.ts';
 
 export async function readRewards(db: Db, userId: string): Promise<Rewards> {
@@ -20,11 +20,7 @@ export async function readRewards(db: Db, userId: string): Promise<Rewards> {
   return { referralCode, ...totals };
 }
 
-export function readReferrals(
-  db: Db,
-  referrerId: string,
-  page: { cursor?: string; limit?: number },
-): Promise<Page<Referral>> {
+export function readReferrals(db: Db, referrerId: string, page: Paging): Promise<Page<Referral>> {
   const referees = db
     .selectFrom('users')
     .leftJoin('referrals', 'refereeId', 'id')

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { paymentRoute } from '../../checkout/pay.ts';
 import type { AuditCheck } from '../../ledger/audit.ts';
 import type { Feature } from '../../platform/context.ts';
+import { acrossPages } from '../../platform/database/paging.ts';
 import { route } from '../../platform/http/route.ts';
 import { holdOffEarning, noteQualifyingPayments, rehashIdentity, reviewReferral } from './earning.ts';
 import { readReferrals, readRewards } from './read-rewards.ts';
@@ -48,12 +49,8 @@ export const rewards: Feature = {
   },
   async exportData({ db }, userId) {
     const referrals: Referral[] = [];
-    let cursor: string | undefined;
-    do {
-      const page = await readReferrals(db, userId, { cursor, limit: 1000 });
-      referrals.push(...page.items);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    for await (const referral of acrossPages((paging) => readReferrals(db, userId, paging)))
+      referrals.push(referral);
     return { rewards: { ...(await readRewards(db, userId)), referrals } };
   },
 };

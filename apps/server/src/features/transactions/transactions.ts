@@ -1,7 +1,7 @@
 import { presentTransaction } from '../../ledger/present-transaction.ts';
+import { readTransaction } from '../../ledger/read-transactions.ts';
 import type { Feature } from '../../platform/context.ts';
 import { route } from '../../platform/http/route.ts';
-import { notFound } from '../../platform/not-found.ts';
 import { filterIndexes, listTransactions } from './list-transactions.ts';
 
 export const transactions: Feature = {
@@ -12,12 +12,7 @@ export const transactions: Feature = {
       return { items: items.map((row) => presentTransaction(keys, row)), nextCursor };
     }),
     route('GET /v1/transactions/:id', async ({ db, keys }, { userId, params }) => {
-      const row = await db
-        .selectFrom('transactions')
-        .selectAll()
-        .where('userId', '=', userId)
-        .where('id', '=', params.id)
-        .executeTakeFirstOrThrow(notFound('transaction'));
+      const row = await readTransaction(db, { id: params.id, userId });
       return presentTransaction(keys, row);
     }),
   ],

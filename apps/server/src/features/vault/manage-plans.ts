@@ -11,7 +11,7 @@ import {
   plainText,
 } from '@naira/rules';
 import { heed } from '../../checkout/may-pay.ts';
-import { readCustomer } from '../../identity/customers.ts';
+import { requireStaying } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import { openPocket } from '../../ledger/wallets.ts';
 import { newId } from '../../platform/ids.ts';
@@ -28,9 +28,7 @@ export async function startPlan(
   const { db, today } = books;
   const description = checked(wanted);
   heed(objectToEndDate(wanted.endDate, allowedEndDates({ startDate: today })), 'endDate');
-  if ((await readCustomer(db, userId)).deletionRequestedAt) {
-    throw new Refusal('account_frozen', 'Your account is being deleted, so it cannot start a plan.');
-  }
+  await requireStaying(db, userId, 'start a plan');
   if ((await activePlansOf(db, userId)).length >= MOST_ACTIVE_PLANS) {
     throw new Refusal('limit_exceeded', `You can have up to ${MOST_ACTIVE_PLANS} plans at a time.`);
   }

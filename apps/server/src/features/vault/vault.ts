@@ -4,7 +4,7 @@ import { paymentRoute } from '../../checkout/pay.ts';
 import { withPin } from '../../identity/pin.ts';
 import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
-import { summariseTransaction } from '../../ledger/present-transaction.ts';
+import { historyOf } from '../../ledger/read-transactions.ts';
 import type { Context, Feature } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { route } from '../../platform/http/route.ts';
@@ -53,11 +53,7 @@ export const vault: Feature = {
     ),
     route('GET /v1/vault/plans/:id/history', async ({ db }, { userId, params, query }) => {
       const { id } = await readPlan(db, userId, params.id);
-      return pageOf(
-        db.selectFrom('transactions').selectAll().where('subjectId', '=', id),
-        query,
-        summariseTransaction,
-      );
+      return historyOf(db, id, query);
     }),
     route('GET /v1/vault/plans/:id/growth', async ({ db }, { userId, params }) => ({
       items: await readGrowth(db, (await readPlan(db, userId, params.id)).id),

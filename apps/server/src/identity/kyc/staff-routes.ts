@@ -3,14 +3,13 @@ import { fullName, later } from '@naira/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import { withBooks } from '../../ledger/locking.ts';
 import { notify } from '../../operations/notify.ts';
-import { logStaffAction } from '../../operations/staff-log.ts';
+import { logStaffAction, logStaffActionAlone } from '../../operations/staff-log.ts';
 import type { Context } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import type { Db, Tables } from '../../platform/database/tables.ts';
 import { readFile } from '../../platform/files/file-store.ts';
 import { DONE, route } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
-import { transact } from '../../platform/work.ts';
 import type { UserRow } from '../schema.ts';
 import { KYC_RETRY_MS, advanceCheck } from './advance-check.ts';
 import { alreadyDecided, moveCheck, rejectCheck, returnToReview } from './checks.ts';
@@ -83,9 +82,7 @@ export const kycStaffRoutes = [
 
   route('GET /ops/v1/selfies/:id', async (context, { staff, params: { id } }) => {
     const { userId, contentType, bytes } = await readFile(context, { id, purpose: 'selfie' });
-    await transact(context, (work) =>
-      logStaffAction(work, staff, { action: 'Looked at a selfie', userId, subject: id }),
-    );
+    await logStaffActionAlone(context, staff, { action: 'Looked at a selfie', userId, subject: id });
     return { contentType, body: bytes };
   }),
 ];

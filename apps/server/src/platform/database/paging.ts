@@ -3,6 +3,11 @@ import { type SelectQueryBuilder, sql } from 'kysely';
 export const DEFAULT_PAGE = 30;
 const BULK_PAGE = 500;
 
+export interface Paging {
+  cursor?: string;
+  limit?: number;
+}
+
 export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
@@ -14,7 +19,7 @@ export interface Page<Item> {
  */
 export async function pageOf<Schema, Table extends keyof Schema, Row extends { id: string }, Item>(
   query: SelectQueryBuilder<Schema, Table, Row>,
-  { cursor, limit = DEFAULT_PAGE }: { cursor?: string; limit?: number },
+  { cursor, limit = DEFAULT_PAGE }: Paging,
   present: (row: Row) => Item,
   { idColumn = 'id', oldestFirst = false } = {},
 ): Promise<Page<Item>> {
@@ -29,13 +34,19 @@ export async function pageOf<Schema, Table extends keyof Schema, Row extends { i
 }
 
 /** All of `query`, newest first, holding one page at a time. */
-export async function* everyItem<Schema, Table extends keyof Schema, Row extends { id: string }, Item>(
+export function everyItem<Schema, Table extends keyof Schema, Row extends { id: string }, Item>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   present: (row: Row) => Item,
 ): AsyncGenerator<Item> {
+  return acrossPages((paging) => pageOf(query, paging, present));
+}
+
+export async function* acrossPages<Item>(
+  read: (paging: Paging) => Promise<Page<Item>>,
+): AsyncGenerator<Item> {
   let cursor: string | undefined;
   do {
-    const page = await pageOf(query, { cursor, limit: BULK_PAGE }, present);
+    const page = await read({ cursor, limit: BULK_PAGE });
     yield* page.items;
     cursor = page.nextCursor ?? undefined;
   } while (cursor);
