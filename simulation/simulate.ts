@@ -16,7 +16,9 @@ import { type Random, randomFor } from './random.ts';
 import { type Household, type World, openWorld } from './world.ts';
 
 /** Enough to fill the server's batches. */
-const HOUSEHOLDS_AT_ONCE = 192;
+const HOUSEHOLDS_AT_ONCE = 128;
+/** Joining is not batched, so more at once would only queue for connections. */
+const FOUNDED_AT_ONCE = 12;
 const ROUNDS_BETWEEN_AUDITS = 60;
 
 export interface Run {
@@ -56,7 +58,11 @@ async function live(world: World, run: Run): Promise<Summary> {
   const random = randomFor(run.seed);
   const firstDay = bank.today;
   const numbers = Array.from({ length: Math.ceil(run.operations ** 0.75 / 50) }, (_, index) => index);
-  const homes = await allOf(numbers, (number) => foundHousehold(world, randomFor(run.seed, number), number));
+  const homes = await allOf(
+    numbers,
+    (number) => foundHousehold(world, randomFor(run.seed, number), number),
+    FOUNDED_AT_ONCE,
+  );
 
   for (let round = 1; wire.operations < run.operations; round++) {
     await allOf(homes, takeTurn);
@@ -142,8 +148,12 @@ function switchLevies({ app: { context }, bank }: World): Promise<void> {
 }
 
 /** Waits for all, even after a failure, so that the failure reported is the same on every replay. */
-async function allOf<Item, Result>(items: Item[], act: (item: Item) => Promise<Result>): Promise<Result[]> {
-  const limit = pLimit(HOUSEHOLDS_AT_ONCE);
+async function allOf<Item, Result>(
+  items: Item[],
+  act: (item: Item) => Promise<Result>,
+  atOnce = HOUSEHOLDS_AT_ONCE,
+): Promise<Result[]> {
+  const limit = pLimit(atOnce);
   const results = await Promise.allSettled(items.map((item) => limit(act, item)));
   return results.map((result) => {
     if (result.status === 'rejected') throw result.reason;

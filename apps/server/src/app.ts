@@ -55,7 +55,7 @@ export async function createApp(options: AppOptions): Promise<App> {
 }
 
 export async function createContext({ settings, log, database, ...options }: AppOptions): Promise<Context> {
-  const { db, runTransaction } = database;
+  const { db, runTransaction, isBackedUp } = database;
   await migrate(db, FEATURES);
   const keys = await openInstallation(db, settings);
 
@@ -69,6 +69,7 @@ export async function createContext({ settings, log, database, ...options }: App
     log,
     db,
     runTransaction,
+    isBackedUp,
     keys,
     clock,
     config: await loadConfig(db, clock.now()),

@@ -1,7 +1,7 @@
 import { naira } from '@naira/rules';
 import { sql } from 'kysely';
-import { expect, test } from 'vitest';
-import { useTestServer } from '../testing/test-server.ts';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { refusalOf, useTestServer } from '../testing/test-server.ts';
 
 const server = useTestServer();
 
@@ -41,3 +41,22 @@ test('payments beyond the queue are refused at once, change nothing and keep the
   }
   expect((await send(shed.payment)).json().status).toBe('successful');
 }, 180_000);
+
+test('while the queue for connections has stalled, new requests are refused before they do anything', async () => {
+  const ada = await server.customer({ balanceKobo: naira(10_000) });
+  const { db } = server.context;
+  const pay = ada.pay();
+  const holders = await Promise.all(Array.from({ length: 16 }, () => db.startTransaction().execute()));
+  const waiter = sql`select 1`.execute(db);
+  await new Promise(setImmediate);
+  const realNow = performance.now.bind(performance);
+  vi.spyOn(performance, 'now').mockImplementation(() => realNow() + 6000);
+  onTestFinished(() => vi.restoreAllMocks());
+
+  const refusal = await refusalOf(ada.transfer(pay)).finally(() =>
+    Promise.all(holders.map((holder) => holder.rollback().execute())),
+  );
+  await waiter;
+  expect([refusal.code, await ada.balance()]).toEqual(['busy', naira(10_000)]);
+  expect((await ada.transfer(pay)).status).toBe('successful');
+});

@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Refusal } from '@naira/contract';
 import { createBatcher } from '../platform/batcher.ts';
+import { busy } from '../platform/busy.ts';
 import { type Context, oncePerContext } from '../platform/context.ts';
 import { snakeCase } from '../platform/database/query-builder.ts';
 import { notFound } from '../platform/not-found.ts';
@@ -120,8 +121,4 @@ async function untilFree<Result>(attempt: () => Promise<Result | typeof TRY_AGAI
     if (performance.now() > deadline) throw busy();
     await sleep(pauseMs * (0.5 + Math.random()));
   }
-}
-
-function busy(): Refusal {
-  return new Refusal('busy', 'We are too busy to do that right now. Nothing was changed, so try again.');
 }

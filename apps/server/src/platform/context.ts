@@ -15,6 +15,7 @@ export interface Context {
   db: Db;
   /** Use `transact`, which wraps this. */
   runTransaction: RunTransaction;
+  isBackedUp: () => boolean;
   clock: Clock;
   keys: Keys;
   live: Live;

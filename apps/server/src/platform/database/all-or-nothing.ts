@@ -29,6 +29,7 @@ export function allOrNothing<Result>(
       return await use({
         db: queryBuilderOn(pool),
         runTransaction: transactionsOn(pool),
+        isBackedUp: () => false,
         broadcast: NO_BROADCAST,
         close: () => pool.end(),
       });

@@ -13,6 +13,8 @@ export const NO_BROADCAST: Broadcast = { send: () => Promise.resolve(), listen: 
 export interface Database {
   db: Db;
   runTransaction: RunTransaction;
+  /** True while work waits too long for a connection. */
+  isBackedUp: () => boolean;
   broadcast: Broadcast;
   close(): Promise<void>;
 }

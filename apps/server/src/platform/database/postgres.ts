@@ -4,6 +4,7 @@ import { StartupError } from '../startup-error.ts';
 import { type Broadcast, type Database, PARSERS } from './database.ts';
 import { queryBuilderOn } from './query-builder.ts';
 import { transactionsOn } from './transaction.ts';
+import { watchQueue } from './watch-queue.ts';
 
 const POOL_SIZE = 16;
 const CHANNEL = 'naira_wallet';
@@ -36,10 +37,12 @@ export async function openPostgres(url: string, log: Logger): Promise<Database> 
     throw new StartupError(`Cannot reach the database in DATABASE_URL: ${error.message || error.code}`);
   });
 
+  const { watched, isBackedUp } = watchQueue(pool);
   const { broadcast, stopListening } = notifyBroadcast(pool, connection);
   return {
-    db: queryBuilderOn(pool),
-    runTransaction: transactionsOn(pool),
+    db: queryBuilderOn(watched),
+    runTransaction: transactionsOn(watched),
+    isBackedUp,
     broadcast,
     async close() {
       await stopListening();

@@ -1,6 +1,7 @@
 import { Id, ROUTES, type RouteSpec, Text, topicOf } from '@naira/contract';
 import type { FastifyInstance, FastifyReply, FastifySchema } from 'fastify';
 import Type from 'typebox';
+import { busy } from '../busy.ts';
 import type { Context } from '../context.ts';
 import { RefusalBody } from './errors.ts';
 import type { Caller, Gate } from './gate.ts';
@@ -28,6 +29,7 @@ export function mountRoute(server: FastifyInstance, context: Context, gate: Gate
     // A provider's burst of credits must never be turned away.
     config: spec.access === 'webhook' ? { rateLimit: false } : {},
     async onRequest(request, reply) {
+      if (spec.access !== 'webhook' && context.isBackedUp()) throw busy();
       if (spec.isUnlisted) reply.header('x-robots-tag', 'noindex, nofollow');
       request.caller = await gate.admit(spec.access, request.headers, options);
     },
