@@ -1,5 +1,6 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { DEFAULT_CONFIG, naira } from '@naira/rules';
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { confirmPayment, enterPin, openApp, press, unlockApp } from './support/app.ts';
 import { expect, test } from './support/fixtures.ts';
 import { fillTransfer } from './support/send-money.ts';
@@ -149,4 +150,92 @@ test('with the server down, the app unlocks to what it last knew, and logging ou
   await page.getByRole('dialog').getByRole('button', { name: 'Log out' }).click();
   await expect.poll(storedNames).toEqual([]);
   await expect(customer.balance()).rejects.toMatchObject({ code: 'unauthenticated' });
+});
+
+test('a launch draws Home from the cache, and reads it and the config once each', async ({
+  page,
+  server,
+}) => {
+  const customer = await server.customer(FUNDED);
+  await openApp(page, customer);
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage)))
+    .toContain('naira.file.cache.reads-1');
+  await page.goto('/health');
+  await server.deposit(customer, naira(500));
+
+  const paths: string[] = [];
+  page.on('request', (request) => void paths.push(new URL(request.url()).pathname));
+  const held = new Promise<Route>((hold) => void page.route('**/v1/home', hold, { times: 1 }));
+  await page.goto('/');
+  await unlockApp(page, customer.pin);
+  await expect(page.getByTestId('balance')).toHaveText('₦10,000.00');
+  await (await held).continue();
+  await expect(page.getByTestId('balance')).toHaveText('₦10,500.00');
+  expect(paths.filter((path) => path.startsWith('/v1/')).sort()).toEqual([
+    '/v1/config',
+    '/v1/home',
+    '/v1/pin/check',
+  ]);
+});
+
+test('a tab out of sight reads nothing, and catches up when opened', async ({ page, server }) => {
+  const customer = await server.customer(FUNDED);
+  await openApp(page, customer, '/loans');
+  await expect(page.getByText('₦10,000 received')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  const urls: string[] = [];
+  page.on('request', (request) => void urls.push(request.url()));
+  await page.context().setOffline(true);
+  await expect(page.getByText('Last known balance')).toBeVisible();
+  await server.deposit(customer, naira(500));
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('balance')).toHaveText('₦10,500.00');
+  expect(urls.filter((url) => url.includes('/loans'))).toEqual([]);
+  await page.getByRole('tab', { name: 'Loans' }).click();
+  await expect(page.getByText('₦10,500 received')).toBeVisible();
+});
+
+test('offline, a Receipt that was never opened shows what Home knew', async ({ page, server }) => {
+  const customer = await server.customer(FUNDED);
+  await customer.transfer();
+  await openApp(page, customer);
+  const row = page.getByRole('button', { name: /^IBRAHIM/ });
+  await expect(row).toBeVisible();
+  await page.context().setOffline(true);
+  await row.click();
+  await expect(page.getByTestId('receipt-head')).toContainText('₦3,000.00');
+  await expect(page.getByTestId('detail-Bank')).toContainText('First Bank');
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('detail-Fee')).toContainText('₦10.00');
+});
+
+test('over a slow connection that drops every third request, a transfer is paid once', async ({
+  page,
+  server,
+}) => {
+  const customer = await server.customer(FUNDED);
+  await openApp(page, customer);
+  let count = 0;
+  await page.route('**/v1/**', async (route) => {
+    const response = await route.fetch();
+    await sleep(800);
+    await (++count % 3 === 1 ? route.abort() : route.fulfill({ response }));
+  });
+  await sendTransfer(page, customer.pin);
+  await expect(page.getByTestId('receipt-head')).toContainText('Successful');
+  await press(page, 'Back');
+  await expect(page.getByTestId('balance')).toHaveText('₦6,990.00');
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test("the browser's Back asks before it leaves a half-filled form", async ({ page, server }) => {
+  await openApp(page, await server.customer(FUNDED));
+  await fillTransfer(page, '3000');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toHaveValue('3,000');
+  await page.goBack();
+  await press(page, 'Leave');
+  await expect(page.getByTestId('balance')).toBeVisible();
 });

@@ -5,17 +5,18 @@ import { type ServerProcess, startServerProcess } from '../../apps/server/src/te
 export { expect } from '@playwright/test';
 
 /** Each worker has the built server to itself. Its tests run in turn, so one may move the clock. */
-export const test = base.extend<object, { server: ServerProcess }>({
+export const test = base.extend<object, { server: ServerProcess; serverFlags: string[] }>({
+  serverFlags: [[], { scope: 'worker', option: true }],
   server: [
-    async ({ browserName: _ }, use) => {
+    async ({ serverFlags: flags }, use) => {
       const postgres = process.env.TEST_DATABASE_URL;
       const database = postgres ? await createScratchDatabase(postgres) : undefined;
-      const server = await startServerProcess({ env: { DATABASE_URL: database?.url } });
+      const server = await startServerProcess({ flags, env: { DATABASE_URL: database?.url } });
       await use(server);
       await server.stop();
       await database?.drop();
     },
-    { scope: 'worker', timeout: 120_000 },
+    { scope: 'worker', timeout: 240_000 },
   ],
   baseURL: ({ server }, use) => use(server.url),
 });

@@ -1,16 +1,17 @@
 import { kobo, naira } from '@naira/rules';
 import type { Page } from '@playwright/test';
 import { DEMO_PASSWORD, DEMO_PIN, PEOPLE } from '../../apps/server/src/demo/cast.ts';
-import { enterPin, openApp, pick } from '../support/app.ts';
+import { enterPin, pick } from '../support/app.ts';
 import { choosePin, givePassword, newPhone, signInWithPassword, verifyAs } from '../support/identity.ts';
-import { type Journey, type Step, backOut, exactly, see, tab, type } from './steps.ts';
+import { type Journey, type Step, arriveAt, backOut, exactly, see, tab, type } from './steps.ts';
 
-const AS_OWNER: Step[] = [
+const signInAs = (phone: string): Step[] => [
   (page) => page.goto('/'),
-  (page) => signInWithPassword(page, PEOPLE.adaeze.phone, DEMO_PASSWORD),
+  (page) => signInWithPassword(page, phone, DEMO_PASSWORD),
   'Use this code',
   see('Main balance'),
 ];
+const AS_OWNER = signInAs(PEOPLE.adaeze.phone);
 
 const transferOf = (amount: string): Step[] => [
   type('Account number', '000 001 4579'),
@@ -138,10 +139,10 @@ export const JOURNEYS: Record<string, Journey> = {
     'rich-home': [
       async (page, server) => {
         const names = { firstName: 'Olúwadámilọ́lá', lastName: 'Chukwuemeka-Abdulrahman' };
-        const customer = await server.customer(names);
+        const customer = await server.customer({ ...names, password: DEMO_PASSWORD });
         await server.deposit(customer, kobo(99_999_999_999));
         await customer.transfer({ amountKobo: naira(999_000), narration: 'Building materials' });
-        await openApp(page, customer);
+        await arriveAt(page, server, signInAs(customer.phone));
       },
     ],
     'rich-receipt': ['Ngozi Eze'],
