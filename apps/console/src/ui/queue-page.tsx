@@ -1,7 +1,7 @@
 import { Button, Group, Text } from '@mantine/core';
 import { useHotkeys } from '@mantine/hooks';
 import { MousePointerClick } from 'lucide-react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Link, useLocation, useNavigate, useParams } from 'react-router';
 import type { Pages } from '../api/hooks.ts';
 import classes from './kit.module.css';
@@ -37,6 +37,14 @@ export function QueuePage<Item extends { id: string }>({
   const navigate = useNavigate();
   const addressOf = ({ id }: Item): string => `${path}/${id}${search}`;
   const first = pages.data?.[0];
+
+  // So that Tab goes next to the open item's decisions, and its row stays in sight.
+  const opened = useRef<HTMLElement>(null);
+  useEffect(() => {
+    if (!openId) return;
+    opened.current?.focus();
+    opened.current?.parentElement?.querySelector('[aria-current]')?.scrollIntoView({ block: 'nearest' });
+  }, [openId]);
 
   function step(by: number): void {
     const items = pages.data ?? [];
@@ -81,7 +89,7 @@ export function QueuePage<Item extends { id: string }>({
           </Loaded>
           <ShowMore pages={pages} />
         </nav>
-        <section key={openId} className={classes.detail} aria-label="Detail" tabIndex={0}>
+        <section key={openId} ref={opened} className={classes.detail} aria-label="Detail" tabIndex={0}>
           {openId && detail(openId)}
           {!openId && first && (
             <Empty icon={MousePointerClick} title="Nothing is open" hint="J and K step through the list.">

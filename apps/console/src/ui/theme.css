@@ -32,6 +32,9 @@ body {
 .mantine-Tabs-root {
   --tab-border-color: var(--line);
 }
+.mantine-Tabs-tab {
+  padding-inline: 10px;
+}
 .digits {
   font-variant-numeric: tabular-nums;
   white-space: nowrap;

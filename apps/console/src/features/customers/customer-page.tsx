@@ -47,7 +47,7 @@ function Story(customer: Customer): ReactNode {
             : FREEZES[user.frozenBy]}
         </Notice>
       )}
-      <SimpleGrid cols={{ base: 2, md: 4 }}>
+      <SimpleGrid cols={{ base: 2, lg: 4 }}>
         <Figure label="Balance">
           <Money kobo={wallet.balanceKobo} />
         </Figure>

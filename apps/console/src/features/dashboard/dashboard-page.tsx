@@ -40,7 +40,7 @@ function Today({ days, owed, pendingAges }: Dashboard): ReactNode {
   const rate = successRate(today);
   const pendingCount = pendingAges.reduce((sum, { count }) => sum + count, 0);
   return (
-    <SimpleGrid cols={{ base: 2, md: 4 }}>
+    <SimpleGrid cols={{ base: 2, lg: 4 }}>
       <Figure
         label="Paid out today"
         note={

@@ -7,6 +7,7 @@ import { PaymentLink } from '../../ui/links.tsx';
 import { Panel } from '../../ui/page.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { PagedTable } from '../../ui/table.tsx';
+import { Money, Noted } from '../../ui/values.tsx';
 
 export function TradingDays({ id }: { id: string }): ReactNode {
   const pages = usePages('GET /ops/v1/pos/terminals/:id/days', { params: { id } });
@@ -16,24 +17,42 @@ export function TradingDays({ id }: { id: string }): ReactNode {
         pages={pages}
         empty="No sales or settlements yet"
         columns={[
-          { title: 'Day', cell: ({ day }) => formatDay(day) },
+          { title: 'Day', cell: ({ day }) => <span className="digits">{formatDay(day)}</span> },
           { title: 'Sales', money: ({ salesKobo }) => salesKobo },
-          { title: 'Gross', money: ({ settlement }) => settlement?.grossKobo },
-          { title: 'Charges', money: ({ settlement }) => settlement?.chargesKobo },
-          { title: 'Net', money: ({ settlement }) => settlement?.netKobo },
+          {
+            title: 'Settlement',
+            align: 'right',
+            cell: ({ settlement }) => settlement && <Settlement {...settlement} />,
+          },
           {
             title: 'Payment',
-            cell: ({ settlement }) =>
-              settlement && (
-                <PaymentLink id={settlement.transactionId}>
-                  <StatusBadge status={settlement.status} />
-                </PaymentLink>
-              ),
+            cell: ({ settlement }) => settlement && <StatusBadge status={settlement.status} />,
           },
           { title: 'Check', cell: (takings) => <Check takings={takings} /> },
         ]}
       />
     </Panel>
+  );
+}
+
+function Settlement({
+  transactionId,
+  netKobo,
+  grossKobo,
+  chargesKobo,
+}: NonNullable<PosDay['settlement']>): ReactNode {
+  return (
+    <Noted
+      note={
+        <>
+          <Money kobo={grossKobo} /> less <Money kobo={chargesKobo} />
+        </>
+      }
+    >
+      <PaymentLink id={transactionId}>
+        <Money kobo={netKobo} />
+      </PaymentLink>
+    </Noted>
   );
 }
 
