@@ -1,4 +1,3 @@
-import { Refusal } from '@naira/contract';
 import {
   IDENTITY_HINTS,
   parseEmail,
@@ -7,6 +6,7 @@ import {
   parseNewPassword,
   parsePhone,
 } from '@naira/rules';
+import { refuseField } from '../platform/refuse-field.ts';
 
 const PARSERS = {
   phone: parsePhone,
@@ -19,6 +19,6 @@ const PARSERS = {
 /** The clean form of what a person typed, or a refusal that names the field. */
 export function readTyped(kind: keyof typeof PARSERS, text = '', field: string = kind): string {
   const value = PARSERS[kind](text);
-  if (value === undefined) throw new Refusal('invalid_input', IDENTITY_HINTS[kind], { field });
+  if (value === undefined) refuseField(field, IDENTITY_HINTS[kind]);
   return value;
 }

@@ -16,6 +16,7 @@ import {
 import { heed } from '../../checkout/may-pay.ts';
 import type { Payer, PaymentDraft, PaymentKind } from '../../checkout/payment.ts';
 import type { Books } from '../../ledger/books.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { requireWithinBettingLimit } from './betting-limit.ts';
 import { type BillPayee, type OnSale, findBillPayee, findOnSale } from './find-bill.ts';
 
@@ -63,7 +64,7 @@ function amountToPay(
     if ((askedKobo ?? priceKobo) === priceKobo) return priceKobo;
     throw new Refusal('price_changed', priceChangedMessage(priceKobo), { field });
   }
-  if (askedKobo === undefined) throw new Refusal('invalid_input', 'Enter the amount to pay.', { field });
+  if (askedKobo === undefined) refuseField(field, 'Enter the amount to pay.');
   heed(objectToBillAmount(askedKobo, billAmountRange(biller, product, config, payee.minKobo)));
   return askedKobo;
 }

@@ -10,6 +10,7 @@ import {
   parseCustomerId,
 } from '@naira/rules';
 import type { Context } from '../../platform/context.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { askProvider } from '../../providers/providers.ts';
 
 export interface OnSale {
@@ -32,15 +33,12 @@ export async function findOnSale(
   { billerCode, productCode }: BillDetails,
 ): Promise<OnSale> {
   const biller = (await listBillers(context)).find(({ code }) => code === billerCode);
-  if (!biller) throw new Refusal('invalid_input', 'Choose a biller from the list.', { field: 'billerCode' });
+  if (!biller) refuseField('billerCode', 'Choose a biller from the list.');
   if (!isBillerOn(biller, context.config.current())) {
     throw new Refusal('biller_unavailable', billerOffMessage(biller), { field: 'billerCode' });
   }
   const product = findProduct(biller, productCode);
-  if (!product)
-    throw new Refusal('invalid_input', `Choose one of the products that ${biller.name} sells now.`, {
-      field: 'productCode',
-    });
+  if (!product) refuseField('productCode', `Choose one of the products that ${biller.name} sells now.`);
   return { biller, product };
 }
 
@@ -55,7 +53,7 @@ export async function findBillPayee(
 
   const field = 'customerId';
   const customerId = parseCustomerId(customerField, typedId);
-  if (!customerId) throw new Refusal('invalid_input', badCustomerIdMessage(customerField), { field });
+  if (!customerId) refuseField(field, badCustomerIdMessage(customerField));
   if (customerField.kind === 'phone') return { customerId };
 
   const holder = await askProvider(context, `reach ${biller.name}`, (payments) =>

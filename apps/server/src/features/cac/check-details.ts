@@ -1,18 +1,21 @@
-import { type CacDetails, Refusal } from '@naira/contract';
+import type { CacDetails } from '@naira/contract';
 import { isSameBusinessName, parseBusinessName, parseName } from '@naira/rules';
 import { type Db, anyOf } from '../../platform/database/tables.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 
 /** The details as they are stored, or a refusal that names the field to correct. */
 export async function checkDetails(db: Db, userId: string, typed: CacDetails): Promise<CacDetails> {
   const proposedNames = typed.proposedNames.map(
-    (name, index) => parseBusinessName(name) ?? refuse(`proposedNames.${index}`, 'Enter a business name.'),
+    (name, index) =>
+      parseBusinessName(name) ?? refuseField(`proposedNames.${index}`, 'Enter a business name.'),
   );
   const [first = '', second = ''] = proposedNames;
   if (isSameBusinessName(first, second))
-    refuse('proposedNames.1', 'Choose a second name that differs from the first.');
+    refuseField('proposedNames.1', 'Choose a second name that differs from the first.');
 
   const persons = typed.persons.map(({ name, idPhotoId, signatureId }, index) => ({
-    name: parseName(name) ?? refuse(`persons.${index}.name`, 'Enter the name on the ID, in letters only.'),
+    name:
+      parseName(name) ?? refuseField(`persons.${index}.name`, 'Enter the name on the ID, in letters only.'),
     idPhotoId: idPhotoId.toLowerCase(),
     signatureId: signatureId.toLowerCase(),
   }));
@@ -42,12 +45,8 @@ async function requireOwnPhotos(db: Db, userId: string, persons: CacDetails['per
 
   persons.forEach(({ name, idPhotoId, signatureId }, index) => {
     if (!claim(idPhotoId, 'id_photo'))
-      refuse(`persons.${index}.idPhotoId`, `Add a photo of ${name}'s own ID.`);
+      refuseField(`persons.${index}.idPhotoId`, `Add a photo of ${name}'s own ID.`);
     if (!claim(signatureId, 'signature'))
-      refuse(`persons.${index}.signatureId`, `Add a photo of ${name}'s own signature.`);
+      refuseField(`persons.${index}.signatureId`, `Add a photo of ${name}'s own signature.`);
   });
-}
-
-function refuse(field: string, message: string): never {
-  throw new Refusal('invalid_input', message, { field });
 }

@@ -9,6 +9,7 @@ import { logStaffAction } from '../../operations/staff-log.ts';
 import type { Context } from '../../platform/context.ts';
 import { storeFile } from '../../platform/files/file-store.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import type { Certificate } from './certificate.ts';
 import { CAC_COUNTERPARTY, moved, readFiling, saveFiling } from './filings.ts';
 import type { FilingRow } from './schema.ts';
@@ -95,7 +96,7 @@ export async function approve(books: Books, before: FilingRow, approval: Approva
   const registrationNumber = parseRegistrationNumber(approval.registrationNumber, kind);
   if (!registrationNumber) {
     const message = `Enter the number on the certificate, such as ${CAC_KIND_WORDS[kind].numberPrefix} 1234567.`;
-    throw new Refusal('invalid_input', message, { field: 'registrationNumber' });
+    refuseField('registrationNumber', message);
   }
   const registeredName = proposedNames[(approval.nameChoice ?? 1) - 1] ?? null;
 

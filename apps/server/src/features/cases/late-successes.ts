@@ -1,4 +1,4 @@
-import { type BodyOf, Refusal } from '@naira/contract';
+import type { BodyOf } from '@naira/contract';
 import { type Kobo, WALLET_BANK, ZERO_KOBO, formatNaira, subtractKobo } from '@naira/rules';
 import { requireMovable } from '../../checkout/staff-movements.ts';
 import { debitWallet } from '../../ledger/movements.ts';
@@ -6,6 +6,7 @@ import type { TransactionRow } from '../../ledger/schema.ts';
 import { propose } from '../../operations/approvals.ts';
 import type { Context } from '../../platform/context.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { caseDecision, paymentOf, readOpenCase } from './case-decisions.ts';
 
 /** The provider has spent the whole amount, so all of it reaches the float: from the wallet, or as our loss. */
@@ -45,11 +46,8 @@ export async function proposeRecovery(
   const item = await readOpenCase(context.db, caseId, ['late_success']);
   const payment = await paymentOf(context.db, item);
   const lossKobo = subtractKobo(spentKobo(payment), recoverKobo);
-  if (lossKobo < 0) {
-    throw new Refusal('invalid_input', `At most ${formatNaira(spentKobo(payment))} can be taken back.`, {
-      field: 'recoverKobo',
-    });
-  }
+  if (lossKobo < 0)
+    refuseField('recoverKobo', `At most ${formatNaira(spentKobo(payment))} can be taken back.`);
   if (recoverKobo > 0) await requireMovable(context.db, context.clock.now(), payment.userId, recoverKobo);
 
   const [taken, lost] = [formatNaira(recoverKobo), formatNaira(lossKobo)];

@@ -1,9 +1,9 @@
-import { Refusal } from '@naira/contract';
 import { readTransaction } from '../../ledger/read-transactions.ts';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import { requireFile } from '../../platform/files/file-store.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import type { Work } from '../../platform/work.ts';
 import { CHAT_PHOTO, type MessageRow, type ThreadRow } from './schema.ts';
 import { changeThread, lockThread } from './threads.ts';
@@ -56,12 +56,9 @@ export async function postMessage(
 
 async function checkContent({ db }: Work, userId: string, given: NewMessage): Promise<void> {
   const { text, photoId, transactionId, isNote } = given;
-  if (!text.trim() && !photoId && !transactionId) {
-    throw new Refusal('invalid_input', 'Write a message or attach a photo.', { field: 'text' });
-  }
+  if (!text.trim() && !photoId && !transactionId) refuseField('text', 'Write a message or attach a photo.');
   // A customer can fetch any file that is theirs, so a photo could not stay private.
-  if (isNote && photoId)
-    throw new Refusal('invalid_input', 'A private note takes no photo.', { field: 'photoId' });
+  if (isNote && photoId) refuseField('photoId', 'A private note takes no photo.');
   if (photoId) await requireFile(db, { id: photoId, userId, purpose: CHAT_PHOTO });
   if (transactionId) await readTransaction(db, { id: transactionId, userId });
 }

@@ -16,6 +16,7 @@ import { latestConfig } from '../../platform/config-store.ts';
 import type { Context } from '../../platform/context.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { lockConfig, saveConfig } from '../../platform/save-config.ts';
 import { type Work, transact } from '../../platform/work.ts';
 
@@ -73,6 +74,6 @@ function merge(current: Config, { before, after }: Edit): Config {
   }
 
   const [problem] = configProblems(merged);
-  if (problem) throw new Refusal('invalid_input', problem.message, { field: `config.${problem.path}` });
+  if (problem) refuseField(`config.${problem.path}`, problem.message);
   return merged;
 }

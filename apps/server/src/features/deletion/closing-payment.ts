@@ -15,6 +15,7 @@ import { ACCOUNT_LOOK_UPS } from '../../checkout/look-ups.ts';
 import { heed } from '../../checkout/may-pay.ts';
 import type { Payer, PaymentDraft, PaymentKind } from '../../checkout/payment.ts';
 import { type Books, sentOnDay } from '../../ledger/books.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { featureBlockers, refuseIfBlocked } from './blockers.ts';
 import { openRequest } from './requests.ts';
 
@@ -60,7 +61,7 @@ function agreedPayout(books: Books, payer: Payer, agreed: ClosingPayoutDetails):
   const payout = payoutOf(books, payer.id);
   if (payout.waivedKobo > (agreed.waivedKobo ?? ZERO_KOBO)) {
     const message = `Only whole naira can be sent. Agree to give up ${formatNaira(payout.waivedKobo)} to go on.`;
-    throw new Refusal('invalid_input', message, { field: 'waivedKobo' });
+    refuseField('waivedKobo', message);
   }
   return payout;
 }
@@ -71,11 +72,10 @@ function sending(
   { amountKobo, charges }: ClosingPayout,
   payee?: Counterparty,
 ): PaymentDraft {
-  const field = { field: 'accountNumber' };
-  if (!payee) throw new Refusal('invalid_input', 'Choose the account to send your balance to.', field);
-  if (!namesMatch(payee.name, fullName(payer))) {
-    throw new Refusal('invalid_input', `That account is not in your name, ${fullName(payer)}.`, field);
-  }
+  const field = 'accountNumber';
+  if (!payee) refuseField(field, 'Choose the account to send your balance to.');
+  if (!namesMatch(payee.name, fullName(payer)))
+    refuseField(field, `That account is not in your name, ${fullName(payer)}.`);
   if (payer.kycStatus !== 'verified') keepUnverifiedLimits(books, payer, amountKobo);
   return {
     flow: 'provider',

@@ -1,9 +1,9 @@
-import { Refusal } from '@naira/contract';
 import { HOUR_MS, formatPhone, parsePhone } from '@naira/rules';
 import { frozenBy } from '../../identity/customers.ts';
 import type { UserRow } from '../../identity/schema.ts';
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 
 /** Stops the directory of names being read out number by number. */
 const LOOK_UPS = { what: 'guarantor look-ups', most: 100, windowMs: HOUR_MS };
@@ -19,13 +19,10 @@ export async function findGuarantors(
   typedPhones: string[],
   field: string,
 ): Promise<UserRow[]> {
-  const refuse = (message: string): never => {
-    throw new Refusal('invalid_input', message, { field });
-  };
   const phones = typedPhones.map(
-    (typed) => parsePhone(typed) ?? refuse('Enter a Nigerian mobile number, like 0803 123 4567.'),
+    (typed) => parsePhone(typed) ?? refuseField(field, 'Enter a Nigerian mobile number, like 0803 123 4567.'),
   );
-  if (new Set(phones).size < phones.length) refuse('Your guarantors must be different people.');
+  if (new Set(phones).size < phones.length) refuseField(field, 'Your guarantors must be different people.');
 
   await spendAttempt(context, LOOK_UPS, borrowerId);
   const customers = await context.db
@@ -38,11 +35,12 @@ export async function findGuarantors(
   return phones.map((phone) => {
     const customer = customers.find((user) => user.phone === phone);
     if (customer?.id === borrowerId)
-      return refuse('You cannot guarantee your own loan. Choose someone else.');
+      return refuseField(field, 'You cannot guarantee your own loan. Choose someone else.');
     // One answer for unknown, unverified and frozen, so that nobody's standing is given away.
     return customer && canGuarantee(customer)
       ? customer
-      : refuse(
+      : refuseField(
+          field,
           `${formatPhone(phone)} is not a verified Naira Wallet customer. Check it, or ask someone else.`,
         );
   });

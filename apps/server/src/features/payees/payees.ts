@@ -6,6 +6,7 @@ import type { Context, Feature } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/tables.ts';
 import { DONE, type SignedInCustomer, route } from '../../platform/http/route.ts';
 import { notFound } from '../../platform/not-found.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import {
   PAYMENT_FIELDS,
   listJustPaid,
@@ -26,7 +27,7 @@ export const payees: Feature = {
     })),
     route('PUT /v1/payees/:id', (context, request) => {
       const nickname = plainText(request.body.nickname.replace(/\s/g, ' '));
-      if (!nickname) throw new Refusal('invalid_input', 'Enter a nickname.', { field: 'nickname' });
+      if (!nickname) refuseField('nickname', 'Enter a nickname.');
       return markPayee(context, request, nickname);
     }),
     route('DELETE /v1/payees/:id', (context, request) => markPayee(context, request, null)),

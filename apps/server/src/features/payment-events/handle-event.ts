@@ -1,4 +1,4 @@
-import { type PaymentEvent, Refusal } from '@naira/contract';
+import type { PaymentEvent } from '@naira/contract';
 import { type Kobo, formatNaira, koboFromDecimal } from '@naira/rules';
 import { confirmDeposit, shortened } from '../../checkout/deposits/confirm-deposit.ts';
 import { receiveDeposit } from '../../checkout/deposits/receive-deposit.ts';
@@ -10,6 +10,7 @@ import { openCase } from '../../operations/cases.ts';
 import { createBatcher } from '../../platform/batcher.ts';
 import { type Context, oncePerContext } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/tables.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { transact } from '../../platform/work.ts';
 import type { Outcome } from '../../providers/payments-provider.ts';
 
@@ -35,7 +36,7 @@ export async function handlePaymentEvent(context: Context, data: EventData): Pro
   const amountKobo = koboFromDecimal(data.amount);
   if (!amountKobo) {
     const message = 'data.amount must be naira above zero, with at most two decimals.';
-    throw new Refusal('invalid_input', message, { field: 'data.amount' });
+    refuseField('data.amount', message);
   }
 
   const known = await paymentFinder(context).submit(data.reference);

@@ -16,6 +16,7 @@ import {
 import type { Context } from '../../platform/context.ts';
 import { newId, randomDigits } from '../../platform/ids.ts';
 import { STAFF } from '../../platform/live.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { transact } from '../../platform/work.ts';
 import { saleDiffers } from './files/sales-file.ts';
 import type { TerminalRow } from './schema.ts';
@@ -86,5 +87,5 @@ export function makeSandboxSale(
 }
 
 function refuse(field: keyof PosSaleEvent, wanted: string): never {
-  throw new Refusal('invalid_input', `${field} must be ${wanted}.`, { field });
+  refuseField(field, `${field} must be ${wanted}.`);
 }

@@ -3,6 +3,7 @@ import { MOST_TERMINALS, parseSerial, parseTerminalId, plainText } from '@naira/
 import { requireStaying } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import { newId } from '../../platform/ids.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { type Codes, lockLinks, openLinksTo, requireFree } from './links.ts';
 import type { TerminalRow } from './schema.ts';
 import { posChanged } from './terminal-rows.ts';
@@ -42,15 +43,7 @@ export async function requestLink(
 
 function parseCodes(typed: Codes): Codes {
   const [serial, terminalId] = [parseSerial(typed.serial), parseTerminalId(typed.terminalId)];
-  if (!serial) {
-    throw new Refusal('invalid_input', 'Enter the letters and digits of the serial number.', {
-      field: 'serial',
-    });
-  }
-  if (!terminalId) {
-    throw new Refusal('invalid_input', 'A terminal ID is letters and digits, usually 8.', {
-      field: 'terminalId',
-    });
-  }
+  if (!serial) refuseField('serial', 'Enter the letters and digits of the serial number.');
+  if (!terminalId) refuseField('terminalId', 'A terminal ID is letters and digits, usually 8.');
   return { serial, terminalId };
 }

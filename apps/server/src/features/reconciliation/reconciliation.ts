@@ -1,10 +1,11 @@
-import { type Reconciliation, Refusal } from '@naira/contract';
+import type { Reconciliation } from '@naira/contract';
 import { formatDay, lagosDay } from '@naira/rules';
 import type { Selectable } from 'kysely';
 import { logStaffAction } from '../../operations/staff-log.ts';
 import type { Feature } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { DONE, route } from '../../platform/http/route.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { transact } from '../../platform/work.ts';
 import { wholeKobo } from '../../providers/micro-naira.ts';
 import { costsCheck } from './book-costs.ts';
@@ -23,8 +24,7 @@ export const reconciliation: Feature = {
     ),
     route('POST /ops/v1/reconciliation/runs', (context, { staff, body: { day } }) =>
       transact(context, async (work) => {
-        if (day > lagosDay(work.now))
-          throw new Refusal('invalid_input', 'Choose today or an earlier day.', { field: 'day' });
+        if (day > lagosDay(work.now)) refuseField('day', 'Choose today or an earlier day.');
         await askForRun(work, day);
         logStaffAction(work, staff, { action: `Asked to reconcile ${formatDay(day)}` });
         return DONE;

@@ -15,6 +15,7 @@ import { requireMayPay } from '../../checkout/may-pay.ts';
 import type { Payer, PaymentPlan } from '../../checkout/payment.ts';
 import { securityAlert } from '../../identity/security-alert.ts';
 import type { Books } from '../../ledger/books.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { waitingFor } from './rows.ts';
 import type { ScheduleRow } from './schema.ts';
 import { type Terms, rehearse } from './terms.ts';
@@ -63,13 +64,11 @@ export function timingOf({ frequency, startOn, endOn = null }: ScheduleRequest):
 
 function firstPaymentDay(timing: Timing, today: Day, before?: ScheduleRow): Day {
   const startProblem = timing.startOn !== before?.startOn && problemWithStart(timing.startOn, today);
-  if (startProblem) throw new Refusal('invalid_input', startProblem, { field: 'startOn' });
+  if (startProblem) refuseField('startOn', startProblem);
   const endProblem = problemWithEnd(timing.endOn, timing.startOn);
-  if (endProblem) throw new Refusal('invalid_input', endProblem, { field: 'endOn' });
+  if (endProblem) refuseField('endOn', endProblem);
 
   const nextOn = resumeDay(timing, before ?? { nextOn: null, lastDueOn: null }, today);
   if (nextOn) return nextOn;
-  throw new Refusal('invalid_input', 'No payment is left within these dates. Choose later ones.', {
-    field: 'startOn',
-  });
+  refuseField('startOn', 'No payment is left within these dates. Choose later ones.');
 }

@@ -4,6 +4,7 @@ import { heed } from '../../checkout/may-pay.ts';
 import type { Payer, PaymentDraft, PaymentPlan } from '../../checkout/payment.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { Context } from '../../platform/context.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 
 const KIND_NAMES: Record<keyof StandingOrder, string> = {
   transfer: 'transfer',
@@ -21,8 +22,7 @@ export async function planOrder(
   { userId, order, amountKobo }: { userId: string; order: StandingOrder; amountKobo: Kobo },
 ): Promise<PaymentPlan> {
   const [given, ...others] = Object.keys(order) as (keyof StandingOrder)[];
-  if (!given || others.length > 0)
-    throw new Refusal('invalid_input', 'Give one of transfer, bill or saving.', { field: 'order' });
+  if (!given || others.length > 0) refuseField('order', 'Give one of transfer, bill or saving.');
   const kind = context.features
     .flatMap(({ payments = [] }) => payments)
     .find(({ name }) => name === KIND_NAMES[given]);

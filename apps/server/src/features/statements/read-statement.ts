@@ -1,4 +1,3 @@
-import { Refusal } from '@naira/contract';
 import {
   type Kobo,
   type StatementPeriod,
@@ -15,6 +14,7 @@ import { readCustomer } from '../../identity/customers.ts';
 import type { WalletRow } from '../../ledger/schema.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Db } from '../../platform/database/tables.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { type Span, type StatementLine, readLines } from './read-lines.ts';
 
 export interface Statement extends StatementPeriod, Pick<WalletRow, 'accountNumber' | 'bankName'> {
@@ -57,10 +57,9 @@ export async function readStatement(
 function periodFor(asked: Partial<StatementPeriod>, lifetime: StatementPeriod): StatementPeriod {
   const to = asked.to && asked.to < lifetime.to ? asked.to : lifetime.to;
   const from = asked.from ?? (lifetime.from < to ? lifetime.from : to);
-  if (from > lifetime.to)
-    throw new Refusal('invalid_input', 'Choose a first day that is not in the future.', { field: 'from' });
+  if (from > lifetime.to) refuseField('from', 'Choose a first day that is not in the future.');
   const objection = objectToStatementPeriod({ from, to });
-  if (objection) throw new Refusal('invalid_input', objection, { field: 'to' });
+  if (objection) refuseField('to', objection);
   return { from, to };
 }
 

@@ -8,13 +8,13 @@ export interface WalletPayee {
   counterparty: Counterparty;
 }
 
-const FIELD = { field: 'accountNumber' };
-
 /** Another customer, by account or phone number. Ten digits could be either, and the account wins. */
 export async function findWalletPayee(db: Db, payerId: string, typed: string): Promise<WalletPayee> {
   const [accountNumber, phone] = [parseAccountNumber(typed), parsePhone(typed)];
   if (!accountNumber && !phone) {
-    throw new Refusal('invalid_input', 'Enter their 10-digit account number or their phone number.', FIELD);
+    throw new Refusal('invalid_input', 'Enter their 10-digit account number or their phone number.', {
+      field: 'accountNumber',
+    });
   }
 
   const customers = db
@@ -30,7 +30,9 @@ export async function findWalletPayee(db: Db, payerId: string, typed: string): P
 
   if (!payee || payee.deletionRequestedAt) throw noSuchCustomer();
   if (payee.id === payerId)
-    throw new Refusal('invalid_input', "That's your own account. Choose someone else.", FIELD);
+    throw new Refusal('invalid_input', "That's your own account. Choose someone else.", {
+      field: 'accountNumber',
+    });
   return {
     userId: payee.id,
     isVerified: payee.kycStatus === 'verified',
@@ -47,5 +49,5 @@ export function walletCounterparty(
 }
 
 export function noSuchCustomer(): Refusal {
-  return new Refusal('not_found', 'No Naira Wallet customer has that number.', FIELD);
+  return new Refusal('not_found', 'No Naira Wallet customer has that number.', { field: 'accountNumber' });
 }

@@ -15,6 +15,7 @@ import { requireStaying } from '../../identity/customers.ts';
 import type { Books } from '../../ledger/books.ts';
 import { openPocket } from '../../ledger/wallets.ts';
 import { newId } from '../../platform/ids.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import { type Plan, activePlansOf, changePlan } from './plans.ts';
 import type { PlanRow } from './schema.ts';
 
@@ -76,11 +77,8 @@ export function closeEmptyPlan(books: Books, plan: Plan): Promise<Plan> {
 
 function checked({ name: typedName, purpose, targetKobo }: Description): Description {
   const name = plainText(typedName.replace(/\s+/g, ' '));
-  if (!name || name.length > LONGEST_PLAN_NAME) {
-    throw new Refusal('invalid_input', `Give the plan a name of 1 to ${LONGEST_PLAN_NAME} characters.`, {
-      field: 'name',
-    });
-  }
+  if (!name || name.length > LONGEST_PLAN_NAME)
+    refuseField('name', `Give the plan a name of 1 to ${LONGEST_PLAN_NAME} characters.`);
   heed(objectToTarget(targetKobo), 'targetKobo');
   return { name, purpose, targetKobo };
 }

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@naira/rules';
 import { forgetAttempts, spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import { newId } from '../../platform/ids.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import type { Work } from '../../platform/work.ts';
 import { readCustomer } from '../customers.ts';
 import { passwordMatches } from '../passwords.ts';
@@ -30,8 +31,7 @@ export async function requirePassword(
   password: string | undefined,
   { triesOf, message }: { triesOf: string; message: string },
 ): Promise<UserRow> {
-  if (!password)
-    throw new Refusal('invalid_input', 'Enter your password, or use a passkey.', { field: 'password' });
+  if (!password) refuseField('password', 'Enter your password, or use a passkey.');
   await spendAttempt(context, PASSWORD_TRIES, triesOf);
   const isRight = await passwordMatches(user?.passwordHash, password);
   if (!user || !isRight) throw new Refusal('wrong_credentials', message, { field: 'password' });

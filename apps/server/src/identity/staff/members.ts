@@ -6,6 +6,7 @@ import type { Db } from '../../platform/database/tables.ts';
 import { newId, randomCode } from '../../platform/ids.ts';
 import { STAFF } from '../../platform/live.ts';
 import { notFound } from '../../platform/not-found.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 import type { Work } from '../../platform/work.ts';
 import type { StaffRow } from './schema.ts';
 import { endStaffSessions } from './staff-sessions.ts';
@@ -23,9 +24,8 @@ export function staffEmail(typed: string): string {
 
 export function parseMember(typed: NewMember): NewMember {
   const [name, email] = [parseName(typed.name), parseEmail(typed.email)];
-  if (!name) throw new Refusal('invalid_input', 'Give a name in letters.', { field: 'name' });
-  if (!email)
-    throw new Refusal('invalid_input', `"${typed.email}" is not an email address.`, { field: 'email' });
+  if (!name) refuseField('name', 'Give a name in letters.');
+  if (!email) refuseField('email', `"${typed.email}" is not an email address.`);
   return { name, email: staffEmail(email), role: typed.role };
 }
 

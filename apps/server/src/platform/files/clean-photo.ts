@@ -1,5 +1,5 @@
-import { Refusal } from '@naira/contract';
 import pLimit from 'p-limit';
+import { refuseField } from '../refuse-field.ts';
 
 const MOST_PIXELS = 64_000_000;
 const LONGEST_SIDE_PX = 1600;
@@ -30,6 +30,6 @@ export async function cleanPhoto(bytes: Buffer): Promise<Buffer> {
     );
   } catch {
     const message = 'That is not a photo we can read. Use a JPEG, PNG or WebP image of up to 64 megapixels.';
-    throw new Refusal('invalid_input', message, { field: 'file' });
+    refuseField('file', message);
   }
 }

@@ -8,6 +8,7 @@ import { pageOf } from '../../../platform/database/paging.ts';
 import type { Db, Tables } from '../../../platform/database/tables.ts';
 import { type Route, route } from '../../../platform/http/route.ts';
 import { notFound } from '../../../platform/not-found.ts';
+import { refuseField } from '../../../platform/refuse-field.ts';
 import type { ImportRow } from '../schema.ts';
 import { importFile } from './import-file.ts';
 import { type AcquirerDeposit, voidImport } from './lifecycle.ts';
@@ -48,12 +49,9 @@ function depositIn(
     return { depositReference: plainText(depositReference).toUpperCase(), depositKobo: kobo(depositKobo) };
   }
   if (dryRun || settings.mode === 'sandbox') return undefined;
-  throw new Refusal(
-    'invalid_input',
+  refuseField(
+    depositReference ? 'depositKobo' : 'depositReference',
     "Give the reference and amount of the acquirer's deposit for this file.",
-    {
-      field: depositReference ? 'depositKobo' : 'depositReference',
-    },
   );
 }
 

@@ -3,6 +3,7 @@ import { type Kobo, formatNaira, openTradingDay, settlementTimeFor } from '@nair
 import type { Books } from '../../../ledger/books.ts';
 import { type GuardedAction, withdrawApproval } from '../../../operations/approvals.ts';
 import type { Db } from '../../../platform/database/tables.ts';
+import { refuseField } from '../../../platform/refuse-field.ts';
 import type { ImportRow } from '../schema.ts';
 import { posChanged } from '../terminal-rows.ts';
 
@@ -91,15 +92,15 @@ export async function requireMatchingDeposit(
     .where('depositReference', '=', depositReference)
     .groupBy('depositKobo')
     .executeTakeFirst();
-  const refuse = (message: string): never => {
-    throw new Refusal('invalid_input', message, { field: 'depositKobo' });
-  };
-  if (used && (used.depositKobo !== depositKobo || used.netKobo + fresh.netKobo > depositKobo)) {
-    refuse(
+
+  if (used && (used.depositKobo !== depositKobo || used.netKobo + fresh.netKobo > depositKobo))
+    refuseField(
+      'depositKobo',
       `Deposit ${depositReference} already backs ${formatNaira(used.netKobo)} of settlements, and cannot cover these too.`,
     );
-  }
-  if (!used && depositKobo !== read.netKobo && depositKobo !== fresh.netKobo) {
-    refuse(`The deposit is ${formatNaira(depositKobo)}, but the file's net is ${formatNaira(read.netKobo)}.`);
-  }
+  if (!used && depositKobo !== read.netKobo && depositKobo !== fresh.netKobo)
+    refuseField(
+      'depositKobo',
+      `The deposit is ${formatNaira(depositKobo)}, but the file's net is ${formatNaira(read.netKobo)}.`,
+    );
 }
