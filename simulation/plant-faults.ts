@@ -25,7 +25,7 @@ const FAULTS: [about: string, file: string, sound: string, faulty: string][] = [
   ["A refund keeps the day's allowance", 'ledger/books.ts', 'kobo(-transaction.amountKobo)', 'kobo(0)'],
   [
     "A batch reads a plan's stored balance",
-    'features/vault/plans.ts',
+    'features/vault/plan-rows.ts',
     'books.pocketBalance(plan.id)',
     'plan.balanceKobo',
   ],

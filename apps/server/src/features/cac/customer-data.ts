@@ -3,7 +3,7 @@ import { type DeletionBlocker, ERASED } from '../../identity/customer-hooks.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { Context } from '../../platform/context.ts';
 import { everyItem } from '../../platform/database/paging.ts';
-import { presentFiling, readOpenFilings, saveFiling } from './filings.ts';
+import { presentFiling, readOpenFilings, saveFiling } from './filing-rows.ts';
 
 export async function filingBlockers({ db }: Books, userId: string): Promise<DeletionBlocker[]> {
   return (await readOpenFilings(db, userId)).map((filing) => ({

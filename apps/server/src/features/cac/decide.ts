@@ -11,7 +11,7 @@ import { storeFile } from '../../platform/files/file-store.ts';
 import type { StaffMember } from '../../platform/http/route.ts';
 import { refuseField } from '../../platform/refuse-field.ts';
 import type { Certificate } from './certificate.ts';
-import { CAC_COUNTERPARTY, moved, readFiling, saveFiling } from './filings.ts';
+import { CAC_COUNTERPARTY, moved, readFiling, saveFiling } from './filing-rows.ts';
 import type { FilingRow } from './schema.ts';
 
 type Decision = BodyOf<'POST /ops/v1/cac/filings/:id/decision'>;

@@ -12,7 +12,7 @@ import { notFound } from '../../platform/not-found.ts';
 import { certificateOf, checkCertificate } from './certificate.ts';
 import { documentIdsOf } from './check-details.ts';
 import { actOnFiling, approve, decide } from './decide.ts';
-import { presentFiling, readFiling } from './filings.ts';
+import { presentFiling, readFiling } from './filing-rows.ts';
 import type { FilingRow } from './schema.ts';
 
 export const staffRoutes: Route[] = [

@@ -14,7 +14,7 @@ import { withBooks } from '../../ledger/locking.ts';
 import type { Context } from '../../platform/context.ts';
 import { newId } from '../../platform/ids.ts';
 import { checkDetails, documentIdsOf } from './check-details.ts';
-import { CAC_COUNTERPARTY, moved, readFiling, readOpenFilings, saveFiling } from './filings.ts';
+import { CAC_COUNTERPARTY, moved, readFiling, readOpenFilings, saveFiling } from './filing-rows.ts';
 import type { FilingRow } from './schema.ts';
 
 type Submission = Omit<BodyOf<'POST /v1/cac/filings'>, 'reference' | 'pin'>;

@@ -66,7 +66,11 @@ export async function reviewReferral(books: Books, refereeId: string): Promise<v
 }
 
 /** Brings a hash made under an earlier key up to date, so that changing the key lets nobody earn again. */
-export async function rehashIdentity({ db }: Books, currentHash: string, allHashes: string[]): Promise<void> {
+export async function rehashReferrals(
+  { db }: Books,
+  currentHash: string,
+  allHashes: string[],
+): Promise<void> {
   await db
     .updateTable('referrals')
     .set({ identityHash: currentHash })

@@ -16,7 +16,7 @@ import type { Payer, PaymentPlan } from '../../checkout/payment.ts';
 import { securityAlert } from '../../identity/security-alert.ts';
 import type { Books } from '../../ledger/books.ts';
 import { refuseField } from '../../platform/refuse-field.ts';
-import { waitingFor } from './rows.ts';
+import { waitingFor } from './schedule-rows.ts';
 import type { ScheduleRow } from './schema.ts';
 import { type Terms, rehearse } from './terms.ts';
 

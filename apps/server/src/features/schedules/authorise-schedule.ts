@@ -11,7 +11,7 @@ import { type Db, toJson } from '../../platform/database/tables.ts';
 import type { SignedInCustomer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
 import { agree, timingOf } from './agreement.ts';
-import { OPEN_STATUSES, changeSchedule, readSchedule, schedulesOf } from './rows.ts';
+import { OPEN_STATUSES, changeSchedule, readSchedule, schedulesOf } from './schedule-rows.ts';
 import type { ScheduleRow } from './schema.ts';
 import { planOrder, rehearse } from './terms.ts';
 

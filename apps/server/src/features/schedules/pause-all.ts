@@ -1,6 +1,6 @@
 import type { Books } from '../../ledger/books.ts';
 import { notify } from '../../operations/notify.ts';
-import { changeSchedule, schedulesOf, stopped } from './rows.ts';
+import { changeSchedule, schedulesOf, stopped } from './schedule-rows.ts';
 
 const NOTE = 'Paused when access to your account was restored. Resume it only if you made it.';
 

@@ -7,7 +7,7 @@ import type { Books } from '../../ledger/books.ts';
 import { withBooks } from '../../ledger/locking.ts';
 import type { Context } from '../../platform/context.ts';
 import { leasedJob } from '../../platform/leased-job.ts';
-import { closeDueDate, isUnchanged } from './rows.ts';
+import { closeDueDate, isUnchanged } from './schedule-rows.ts';
 import type { ScheduleRow } from './schema.ts';
 import { recordMissed, recordRefusal } from './setbacks.ts';
 import { type Terms, planOrder, termsOf } from './terms.ts';

@@ -2,7 +2,7 @@ import type { Refusal, RefusalCode } from '@naira/contract';
 import { type Day, MINUTE_MS, dueDayAfter, formatDay, formatNaira, later } from '@naira/rules';
 import type { Books } from '../../ledger/books.ts';
 import { notify } from '../../operations/notify.ts';
-import { changeSchedule, closeDueDate, stopped } from './rows.ts';
+import { changeSchedule, closeDueDate, stopped } from './schedule-rows.ts';
 import type { ScheduleRow } from './schema.ts';
 
 const RETRY_MS = 30 * MINUTE_MS;

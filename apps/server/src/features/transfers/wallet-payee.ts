@@ -1,6 +1,7 @@
 import { type Counterparty, Refusal } from '@naira/contract';
 import { WALLET_BANK, fullName, parseAccountNumber, parsePhone } from '@naira/rules';
 import type { Db } from '../../platform/database/tables.ts';
+import { refuseField } from '../../platform/refuse-field.ts';
 
 export interface WalletPayee {
   userId: string;
@@ -12,9 +13,7 @@ export interface WalletPayee {
 export async function findWalletPayee(db: Db, payerId: string, typed: string): Promise<WalletPayee> {
   const [accountNumber, phone] = [parseAccountNumber(typed), parsePhone(typed)];
   if (!accountNumber && !phone) {
-    throw new Refusal('invalid_input', 'Enter their 10-digit account number or their phone number.', {
-      field: 'accountNumber',
-    });
+    refuseField('accountNumber', 'Enter their 10-digit account number or their phone number.');
   }
 
   const customers = db
@@ -29,10 +28,7 @@ export async function findWalletPayee(db: Db, payerId: string, typed: string): P
     byAccount ?? (phone ? await customers.where('phone', '=', phone).executeTakeFirst() : undefined);
 
   if (!payee || payee.deletionRequestedAt) throw noSuchCustomer();
-  if (payee.id === payerId)
-    throw new Refusal('invalid_input', "That's your own account. Choose someone else.", {
-      field: 'accountNumber',
-    });
+  if (payee.id === payerId) refuseField('accountNumber', "That's your own account. Choose someone else.");
   return {
     userId: payee.id,
     isVerified: payee.kycStatus === 'verified',

@@ -16,7 +16,7 @@ import type { Books } from '../../ledger/books.ts';
 import { openPocket } from '../../ledger/wallets.ts';
 import { newId } from '../../platform/ids.ts';
 import { refuseField } from '../../platform/refuse-field.ts';
-import { type Plan, activePlansOf, changePlan } from './plans.ts';
+import { type Plan, activePlansOf, changePlan } from './plan-rows.ts';
 import type { PlanRow } from './schema.ts';
 
 type Description = BodyOf<'PUT /v1/vault/plans/:id'>;

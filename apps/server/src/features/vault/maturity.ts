@@ -18,7 +18,7 @@ import type { Context } from '../../platform/context.ts';
 import { anyOf } from '../../platform/database/tables.ts';
 import type { Job } from '../../platform/due-work.ts';
 import { newId } from '../../platform/ids.ts';
-import type { Plan } from './plans.ts';
+import type { Plan } from './plan-rows.ts';
 
 /** Bounds both memory and how long a customer's payment can wait for their wallet. */
 const PLANS_A_RUN = 200;

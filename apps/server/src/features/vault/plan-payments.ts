@@ -15,7 +15,7 @@ import type { PaymentDraft, PaymentKind } from '../../checkout/payment.ts';
 import { pocket } from '../../ledger/accounts.ts';
 import type { Books } from '../../ledger/books.ts';
 import { notify } from '../../operations/notify.ts';
-import { type Plan, changePlan, readRunningPlan } from './plans.ts';
+import { type Plan, changePlan, readRunningPlan } from './plan-rows.ts';
 
 interface PlanPayment {
   /** The plan's. */

@@ -1,7 +1,8 @@
 import { Refusal, type VaultPlan } from '@naira/contract';
-import { type Day, type Kobo, formatDay, interestBy } from '@naira/rules';
+import { type Day, type Kobo, formatDay, interestBy, lagosDay } from '@naira/rules';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Books } from '../../ledger/books.ts';
+import type { Context } from '../../platform/context.ts';
 import type { Db, Tables } from '../../platform/database/tables.ts';
 import { notFound } from '../../platform/not-found.ts';
 import type { PlanRow } from './schema.ts';
@@ -56,7 +57,7 @@ export async function changePlan(books: Books, plan: Plan, changes: Partial<Plan
   return { ...plan, ...changes };
 }
 
-export function presentPlan(plan: Plan, today: Day): VaultPlan {
+function presentPlan(plan: Plan, today: Day): VaultPlan {
   return {
     id: plan.id,
     userId: plan.userId,
@@ -74,4 +75,8 @@ export function presentPlan(plan: Plan, today: Day): VaultPlan {
     forfeitedKobo: plan.forfeitedKobo,
     paidOutKobo: plan.paidOutKobo,
   };
+}
+
+export function asOfToday({ clock }: Context): (plan: Plan) => VaultPlan {
+  return (plan) => presentPlan(plan, lagosDay(clock.now()));
 }

@@ -8,6 +8,8 @@ import type { RunRow, ScheduleRow } from './schema.ts';
 
 export const OPEN_STATUSES: Schedule['status'][] = ['active', 'paused', 'held'];
 
+const ENDED_SHOWN = 10;
+
 type Change = Partial<Omit<ScheduleRow, 'order'>>;
 
 export function schedulesOf(db: Db, userId: string): SelectQueryBuilder<Tables, 'schedules', ScheduleRow> {
@@ -78,4 +80,14 @@ export function presentSchedule(row: ScheduleRow): Schedule {
   const { frequency, startOn, endOn, status, note, nextOn, lastDueOn } = row;
   const terms = { name, detail, amountKobo, feeKobo };
   return { id, reference, order, ...terms, frequency, startOn, endOn, status, note, nextOn, lastDueOn };
+}
+
+export async function listSchedules(db: Db, userId: string): Promise<ScheduleRow[]> {
+  const theirs = schedulesOf(db, userId);
+  const lists = await Promise.all([
+    theirs.where('status', 'in', OPEN_STATUSES).execute(),
+    theirs.where('status', '=', 'finished').limit(ENDED_SHOWN).execute(),
+    theirs.where('status', '=', 'cancelled').limit(ENDED_SHOWN).execute(),
+  ]);
+  return lists.flat();
 }
