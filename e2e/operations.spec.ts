@@ -5,9 +5,9 @@ import { expect } from '@playwright/test';
 import { Agent, fetch as fetchWith } from 'undici';
 import { startFakes } from '../apps/server/src/testing/fakes/fakes.ts';
 import { LIVE_SETTINGS } from '../apps/server/src/testing/live-settings.ts';
+import { photoForm } from '../apps/server/src/testing/photos.ts';
 import { asTestCustomer } from '../apps/server/src/testing/sandbox-driver.ts';
 import { createScratchDatabase } from '../apps/server/src/testing/scratch-database.ts';
-import { selfieForm } from '../apps/server/src/testing/sign-up.ts';
 import { freePort, postgresProgram } from '../scripts/throwaway-postgres.ts';
 import { runAudit, test } from './support/operations.ts';
 
@@ -85,7 +85,7 @@ test('a dump restores to sound books, with PINs, files and pending payments', as
 }, info) => {
   const original = await startNode();
   const ada = await original.customer({ balanceKobo: naira(10_000) });
-  const photo = await ada.api('POST /v1/uploads', { query: { purpose: 'selfie' }, form: await selfieForm() });
+  const photo = await ada.api('POST /v1/uploads', { query: { purpose: 'selfie' }, form: await photoForm() });
   const pending = await ada.transfer({ accountNumber: SUCCEEDS_AT_FIRST_CHECK });
 
   const dump = info.outputPath('wallet.dump');

@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { Unreachable } from '@naira/contract/client';
 import { SECOND_MS, naira } from '@naira/rules';
 import { expect } from '@playwright/test';
+import { photoForm } from '../apps/server/src/testing/photos.ts';
 import { type TestCustomer, asTestCustomer } from '../apps/server/src/testing/sandbox-driver.ts';
 import type { ServerProcess } from '../apps/server/src/testing/server-process.ts';
-import { selfieForm, signIn, signUp } from '../apps/server/src/testing/sign-up.ts';
+import { signIn, signUp } from '../apps/server/src/testing/sign-up.ts';
 import { listenAt, runAudit, test } from './support/operations.ts';
 
 const SOUND = 'The books are sound.';
@@ -32,7 +33,7 @@ test('two nodes start at once, share events, files and limits, and survive the l
 
   const photo = await ada.api('POST /v1/uploads', {
     query: { purpose: 'chat_photo' },
-    form: await selfieForm(),
+    form: await photoForm(),
   });
   await ada.api('POST /v1/chat/messages', {
     body: { clientId: randomUUID(), text: 'Hello', photoId: photo.id },

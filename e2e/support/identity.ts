@@ -1,5 +1,6 @@
 import { type Locator, type Page, expect } from '@playwright/test';
-import { PASSWORD, selfiePng } from '../../apps/server/src/testing/sign-up.ts';
+import { samplePhoto } from '../../apps/server/src/testing/photos.ts';
+import { PASSWORD } from '../../apps/server/src/testing/sign-up.ts';
 import { enterPin, press } from './app.ts';
 
 export { PASSWORD, newPhone } from '../../apps/server/src/testing/sign-up.ts';
@@ -41,7 +42,7 @@ export async function signInWithPassword(page: Page, phone: string, password = P
 
 export async function takeSelfie(page: Page, button: string): Promise<void> {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(page, button)]);
-  await chooser.setFiles({ name: 'selfie.png', mimeType: 'image/png', buffer: await selfiePng() });
+  await chooser.setFiles({ name: 'selfie.png', mimeType: 'image/png', buffer: await samplePhoto() });
 }
 
 /** Sends the sandbox identity with this outcome. */

@@ -3,9 +3,10 @@ import { sql } from 'kysely';
 import { TOTP } from 'otpauth';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { askToDelete, decideDeletion, waitingDeletion } from '../testing/deletions.ts';
+import { photoForm } from '../testing/photos.ts';
 import { TEST_SECRETS } from '../testing/sandbox-driver.ts';
 import { secondApproval } from '../testing/second-approval.ts';
-import { PASSWORD, answerTo, newDevice, newPhone, selfieForm, signIn, signUp } from '../testing/sign-up.ts';
+import { PASSWORD, answerTo, newDevice, newPhone, signIn, signUp } from '../testing/sign-up.ts';
 import { type TestDatabase, createTestDatabase } from '../testing/test-database.ts';
 import { type TestServer, refusalOf, startTestServer } from '../testing/test-server.ts';
 
@@ -39,7 +40,7 @@ test("a customer's PIN, token, file, identity check and code all outlast a rotat
   const bought = await ada.api('POST /v1/bills', {
     body: { ...ada.pay(), ...bill, amountKobo: naira(2_000) },
   });
-  const photo = await ada.api('POST /v1/uploads', { query: { purpose: 'selfie' }, form: await selfieForm() });
+  const photo = await ada.api('POST /v1/uploads', { query: { purpose: 'selfie' }, form: await photoForm() });
   const waiting = await signUp(before);
   await waiting.verify({ idNumber: '22233340002' });
   const applicant = { phone: newPhone(), firstName: 'Ife', lastName: 'Ojo', email: 'ife@example.com' };

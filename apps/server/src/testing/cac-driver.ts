@@ -1,4 +1,5 @@
 import type { BodyOf, CacDetails, CacFiling, PhotoPurpose, QueryOf, StaffCacFiling } from '@naira/contract';
+import { fileForm } from './file-form.ts';
 import { photoForm } from './photos.ts';
 import type { TestCustomer, TestStaff } from './sandbox-driver.ts';
 
@@ -42,8 +43,7 @@ export function approveFiling(
   certificate: Buffer = CERTIFICATE_PDF,
   changes?: Partial<QueryOf<'POST /ops/v1/cac/filings/:id/approval'>>,
 ): Promise<StaffCacFiling> {
-  const form = new FormData();
-  form.set('file', new Blob([new Uint8Array(certificate)], { type: 'application/pdf' }), 'certificate.pdf');
+  const form = fileForm(certificate, 'certificate.pdf');
   const query = { registrationNumber: '7654321', reason: 'From the CAC portal', ...changes };
   return staff.api('POST /ops/v1/cac/filings/:id/approval', { params: { id }, query, form });
 }

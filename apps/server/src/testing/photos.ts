@@ -1,4 +1,5 @@
 import sharp from 'sharp';
+import { fileForm } from './file-form.ts';
 
 export function samplePhoto(): Promise<Buffer> {
   return sharp({ create: { width: 640, height: 480, channels: 3, background: '#4f8fbf' } })
@@ -7,7 +8,5 @@ export function samplePhoto(): Promise<Buffer> {
 }
 
 export async function photoForm(): Promise<FormData> {
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(await samplePhoto())]), 'photo.png');
-  return form;
+  return fileForm(await samplePhoto(), 'photo.png');
 }

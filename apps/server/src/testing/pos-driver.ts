@@ -42,12 +42,6 @@ export function sendSale(
   return createClient({ baseUrl: url, headers })('POST /webhooks/pos', { body });
 }
 
-export function fileForm(content: string | Uint8Array, name = 'acquirer.csv'): FormData {
-  const form = new FormData();
-  form.set('file', new Blob([Buffer.from(content)]), name);
-  return form;
-}
-
 export function workbookOf(rows: (string | number | Date | null)[][]): Promise<Buffer> {
   return writeXlsx(rows as SheetData, { dateFormat: 'dd/mm/yyyy hh:mm' }).toBuffer();
 }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { BodyOf, Challenge, CodeAnswer, Device, SignedIn, User } from '@naira/contract';
 import type { Client } from '@naira/contract/client';
-import sharp from 'sharp';
 import { randomDigits } from '../platform/ids.ts';
+import { photoForm } from './photos.ts';
 import type { SandboxDriver } from './sandbox-driver.ts';
 
 export const PASSWORD = 'yam pepper lantern';
@@ -13,18 +13,6 @@ export const answerTo = ({ challengeId, sandboxCode = '' }: Challenge): CodeAnsw
   challengeId,
   code: sandboxCode,
 });
-
-export function selfiePng(): Promise<Buffer> {
-  return sharp({ create: { width: 300, height: 400, channels: 3, background: '#754' } })
-    .png()
-    .toBuffer();
-}
-
-export async function selfieForm(): Promise<FormData> {
-  const form = new FormData();
-  form.append('file', new Blob([new Uint8Array(await selfiePng())]), 'selfie.png');
-  return form;
-}
 
 export interface Newcomer extends SignedIn {
   api: Client;
@@ -57,7 +45,7 @@ export async function signUp(
     async verify(identity) {
       const { id: selfieId } = await api('POST /v1/uploads', {
         query: { purpose: 'selfie' },
-        form: await selfieForm(),
+        form: await photoForm(),
       });
       const usual = {
         idType: 'bvn',

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, formatPhone, kobo, naira } from '@naira/rul
 import { describe, expect, test, vi } from 'vitest';
 import { withBooks } from '../../ledger/locking.ts';
 import { creditWallet } from '../../ledger/movements.ts';
+import { fileForm } from '../../testing/file-form.ts';
 import {
   answer,
   apply,
@@ -11,7 +12,7 @@ import {
   paidOut,
   reread,
 } from '../../testing/lending.ts';
-import { fileForm, linkTerminal } from '../../testing/pos-driver.ts';
+import { linkTerminal } from '../../testing/pos-driver.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
 const server = useTestServer();

@@ -2,7 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS } from '@naira/rules';
 import { expect, test } from 'vitest';
 import { withBooks } from '../../ledger/locking.ts';
-import { fileForm, linkTerminal, requestTerminal } from '../../testing/pos-driver.ts';
+import { fileForm } from '../../testing/file-form.ts';
+import { linkTerminal, requestTerminal } from '../../testing/pos-driver.ts';
 import { useTestServer } from '../../testing/test-server.ts';
 import { settleTerminals } from './settle.ts';
 

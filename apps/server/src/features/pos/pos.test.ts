@@ -10,7 +10,8 @@ import {
   settlementTimeFor,
 } from '@naira/rules';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { fileForm, linkTerminal, requestTerminal, sendSale, workbookOf } from '../../testing/pos-driver.ts';
+import { fileForm } from '../../testing/file-form.ts';
+import { linkTerminal, requestTerminal, sendSale, workbookOf } from '../../testing/pos-driver.ts';
 import { TEST_SECRETS, type TestCustomer, type TestStaff } from '../../testing/sandbox-driver.ts';
 import { secondApproval } from '../../testing/second-approval.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';

@@ -1,13 +1,13 @@
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { fileForm } from '../../testing/file-form.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
 const server = useTestServer();
 const picture = (width, height) => sharp({ create: { width, height, channels: 3, background: 'green' } });
 
 function upload(customer, bytes) {
-  const form = new FormData();
-  form.set('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
+  const form = fileForm(bytes, 'photo.jpg');
   return customer.api('POST /v1/uploads', { query: { purpose: 'chat_photo' }, form });
 }
 

@@ -1,7 +1,8 @@
 import { MINUTE_MS, naira } from '@naira/rules';
 import { beforeEach, expect, test } from 'vitest';
 import { randomDigits } from '../../platform/ids.ts';
-import { selfieForm, signUp } from '../../testing/sign-up.ts';
+import { photoForm } from '../../testing/photos.ts';
+import { signUp } from '../../testing/sign-up.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
 let outage: 'identity' | 'bank' | undefined;
@@ -59,7 +60,7 @@ test("refuses a minor by the day, a short number and someone else's selfie", asy
   const [customer, other] = [await signUp(server), await signUp(server)];
   const { id: selfieId } = await other.api('POST /v1/uploads', {
     query: { purpose: 'selfie' },
-    form: await selfieForm(),
+    form: await photoForm(),
   });
   expect(await refusalOf(customer.verify({ selfieId }))).toMatchObject({ code: 'not_found' });
   expect(await refusalOf(customer.verify({ idNumber: '1234567890' }))).toMatchObject({ field: 'idNumber' });

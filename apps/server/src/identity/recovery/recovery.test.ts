@@ -1,16 +1,9 @@
 import { DAY_MS, HOUR_MS, naira } from '@naira/rules';
 import { describe, expect, test } from 'vitest';
+import { photoForm } from '../../testing/photos.ts';
 import type { TestCustomer } from '../../testing/sandbox-driver.ts';
 import { secondApproval } from '../../testing/second-approval.ts';
-import {
-  PASSWORD,
-  answerTo,
-  newDevice,
-  newPhone,
-  selfieForm,
-  signIn,
-  signUp,
-} from '../../testing/sign-up.ts';
+import { PASSWORD, answerTo, newDevice, newPhone, signIn, signUp } from '../../testing/sign-up.ts';
 import { startTestSchedule } from '../../testing/test-schedules.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
 
@@ -107,7 +100,7 @@ describe('an identity review', () => {
   const sendSelfie = async (challengeId: string) =>
     server.api('POST /v1/auth/identity-review/:challengeId/selfie', {
       params: { challengeId },
-      form: await selfieForm(),
+      form: await photoForm(),
     });
 
   async function ask({ id: userId, phone }: { id: string; phone: string }, more = {}) {

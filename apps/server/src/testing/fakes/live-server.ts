@@ -6,8 +6,9 @@ import { auditBooks } from '../../ledger/audit.ts';
 import { randomDigits } from '../../platform/ids.ts';
 import { transact } from '../../platform/work.ts';
 import { LIVE_SETTINGS } from '../live-settings.ts';
+import { photoForm } from '../photos.ts';
 import { type TestCustomer, asTestCustomer } from '../sandbox-driver.ts';
-import { PASSWORD, newDevice, newPhone, selfieForm } from '../sign-up.ts';
+import { PASSWORD, newDevice, newPhone } from '../sign-up.ts';
 import { createTestDatabase } from '../test-database.ts';
 import { type TestServer, type TestServerOptions, startTestServer } from '../test-server.ts';
 import { type Fakes, startFakes } from './fakes.ts';
@@ -69,7 +70,7 @@ export function useLiveServer(options?: TestServerOptions): LiveServer {
     const api = server.clientFor(accessToken);
     const { id: selfieId } = await api('POST /v1/uploads', {
       query: { purpose: 'selfie' },
-      form: await selfieForm(),
+      form: await photoForm(),
     });
     await api('POST /v1/kyc', {
       body: { idType: 'bvn', idNumber: `${randomDigits(7)}7777`, birthDate: '1994-03-25', selfieId },

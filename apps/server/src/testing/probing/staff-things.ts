@@ -4,7 +4,7 @@ import { openCase } from '../../operations/cases.ts';
 import { hashPassword } from '../../identity/passwords.ts';
 import { transact } from '../../platform/work.ts';
 import { decideDeletion } from '../deletions.ts';
-import { fileForm } from '../pos-driver.ts';
+import { fileForm } from '../file-form.ts';
 import { PASSWORD } from '../sign-up.ts';
 import type { DemoWorld } from './demo-world.ts';
 import { type Arrange, exampleFile } from './examples.ts';
