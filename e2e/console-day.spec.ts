@@ -100,13 +100,13 @@ test('every page, with data, meets WCAG AA and fits its window', async ({ browse
     await inspect(page, await tab.innerText());
   }
   await page.getByRole('tab', { name: 'Schedules' }).click();
-  await page.getByRole('tabpanel').getByRole('link').first().click();
+  await page.getByRole('tabpanel', { name: 'Schedules' }).getByRole('link').first().click();
   await page.getByRole('heading', { name: 'Transaction', exact: true }).waitFor();
   await inspect(page, 'A scheduled payment');
 
   await page.getByRole('link', { name: 'Adaeze Okafor' }).click();
   await page.getByRole('tab', { name: 'POS' }).click();
-  await page.getByRole('tabpanel').getByRole('link').click();
+  await page.getByRole('tabpanel', { name: 'POS' }).getByRole('link').click();
   await page.getByRole('heading', { name: 'Trading days' }).waitFor();
   await inspect(page, 'A trading terminal');
   await page.getByRole('button', { name: 'Unlink' }).click();

@@ -41,7 +41,7 @@ export function Decision({ label, look = 'plain', size = 'xs', ...props }: Decis
 
   function submit(): void {
     const hasReason = reason.trim() !== '';
-    setReasonError(hasReason ? undefined : 'Say why. It is kept in the staff log.');
+    setReasonError(hasReason ? undefined : 'Fill this in. The staff log keeps it.');
     if ((props.validate?.() ?? true) && hasReason && !action.isPending) action.mutate();
   }
 

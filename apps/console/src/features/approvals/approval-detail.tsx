@@ -83,7 +83,12 @@ function Decisions({ id, summary, requestedBy, approverRole }: Approval): ReactN
     return (
       <>
         <Text c="dimmed">A colleague must approve your request.</Text>
-        <Decision label="Withdraw" done="Your request is withdrawn." decide={decideAs(false)} />
+        <Decision
+          label="Withdraw"
+          title="Withdraw your request"
+          done="Your request is withdrawn."
+          decide={decideAs(false)}
+        />
       </>
     );
   }
@@ -92,12 +97,14 @@ function Decisions({ id, summary, requestedBy, approverRole }: Approval): ReactN
     <>
       <Decision
         label="Decline"
+        title="Decline this request"
         look="danger"
         done="Declined. Nothing was changed."
         decide={decideAs(false)}
       />
       <Decision
         label="Approve"
+        title="Approve this request"
         look="main"
         explanation={
           <span style={{ whiteSpace: 'pre-line' }}>{`This takes effect at once:\n${summary}`}</span>

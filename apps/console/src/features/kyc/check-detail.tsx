@@ -47,14 +47,17 @@ function Decisions({ check: { id, name } }: { check: KycReview }): ReactNode {
     <>
       <Decision
         label="Reject"
+        title="Reject this identity check"
         look="danger"
         role="operations"
-        explanation={`${name} will read your reason, and can try again.`}
+        explanation={`${name} can try again.`}
+        reasonLabel="Reason, which the customer will read"
         done="Rejected"
         decide={decide(false)}
       />
       <Decision
         label="Approve"
+        title="Approve this identity check"
         look="main"
         role="operations"
         explanation={`${name} gets an account number and the higher limits.`}

@@ -53,6 +53,7 @@ function Decisions({ id }: { id: string }): ReactNode {
     <>
       <Decision
         label="Decline"
+        title="Decline this recovery"
         look="danger"
         role="operations"
         explanation="The account stays as it is. The person who asked is told, without your reason."

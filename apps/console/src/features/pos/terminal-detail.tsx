@@ -62,7 +62,7 @@ function Decisions({
   const ending = {
     role: 'operations',
     look: 'danger',
-    reasonLabel: 'Reason, which the customer sees',
+    reasonLabel: 'Reason, which the customer will read',
   } as const;
   if (status === 'unlinked') return null;
   if (status === 'active') {
@@ -70,6 +70,7 @@ function Decisions({
       <Decision
         {...ending}
         label="Unlink"
+        title="Unlink this terminal"
         done="Terminal unlinked"
         explanation="Takings after today will not be paid to this customer."
         decide={(reason) => api('POST /ops/v1/pos/terminals/:id/unlink', { params, body: { reason } })}
@@ -78,7 +79,13 @@ function Decisions({
   }
   return (
     <>
-      <Decision {...ending} label="Decline" done="Request declined" decide={decide(false)} />
+      <Decision
+        {...ending}
+        label="Decline"
+        title="Decline this claim"
+        done="Request declined"
+        decide={decide(false)}
+      />
       <Decision
         role="operations"
         look="main"
