@@ -11,13 +11,12 @@ import {
   objectToLoanAmount,
   parsePhone,
 } from '@naira/rules';
+import { authoriseOnce } from '../../checkout/authorise-once.ts';
 import { heed, requireMayPay } from '../../checkout/may-pay.ts';
 import { fingerprintOf } from '../../checkout/pay.ts';
-import { withPin } from '../../identity/pin.ts';
 import type { UserRow } from '../../identity/schema.ts';
 import type { Books } from '../../ledger/books.ts';
 import type { Context } from '../../platform/context.ts';
-import type { Db } from '../../platform/database/tables.ts';
 import type { SignedInCustomer } from '../../platform/http/route.ts';
 import { firstIdAt, newId } from '../../platform/ids.ts';
 import { borrowingPowerOf } from './eligibility.ts';
@@ -34,7 +33,6 @@ const MOST_APPLICATIONS_A_DAY = 20;
 /** So that one page holds all that a customer owes. */
 const MOST_OPEN_LOANS = LARGEST_PAGE;
 
-/** Repeating it is safe: the same reference and details answer the first loan, and cost no PIN attempt. */
 export async function applyForLoan(
   context: Context,
   { userId, sessionId, body }: SignedInCustomer & { body: Application },
@@ -42,30 +40,27 @@ export async function applyForLoan(
   const phones = body.guarantorPhones.map((typed) => parsePhone(typed) ?? typed).sort();
   const fingerprint = fingerprintOf([body.amountKobo, body.tenorMonths, body.reason.trim(), phones]);
   const identity = { userId, reference: body.reference, fingerprint };
-  const earlier = await findEarlier(context.db, identity);
-  if (earlier) return earlier;
-
-  const guarantors = await findGuarantors(context, userId, body.guarantorPhones, 'guarantorPhones');
-  return withPin(context, { userId, sessionId, pin: body.pin }, async (books, user) => {
-    // A double tap gets past the first look together with its twin.
-    const twin = await findEarlier(books.db, identity);
-    if (twin) return twin;
-    const terms = await agreeTerms(books, user, body);
-    const loan = await recordApplication(books, { ...identity, ...terms, reason: body.reason.trim() });
-    await askGuarantors(books, loan, guarantors);
-    return loan;
-  });
-}
-
-async function findEarlier(db: Db, { fingerprint, ...key }: Identity): Promise<LoanRow | undefined> {
-  const loan = await db
-    .selectFrom('loans')
-    .selectAll()
-    .where((where) => where.and(key))
-    .executeTakeFirst();
-  if (loan && loan.fingerprint !== fingerprint)
-    throw new Refusal('reference_conflict', 'This reference was already used for a different application.');
-  return loan;
+  return authoriseOnce(
+    context,
+    { userId, sessionId, pin: body.pin },
+    {
+      what: 'application',
+      fingerprint,
+      find: (db) =>
+        db
+          .selectFrom('loans')
+          .selectAll()
+          .where((where) => where.and({ userId, reference: body.reference }))
+          .executeTakeFirst(),
+      prepare: () => findGuarantors(context, userId, body.guarantorPhones, 'guarantorPhones'),
+      async record(books, user, guarantors) {
+        const terms = await agreeTerms(books, user, body);
+        const loan = await recordApplication(books, { ...identity, ...terms, reason: body.reason.trim() });
+        await askGuarantors(books, loan, guarantors);
+        return loan;
+      },
+    },
+  );
 }
 
 async function agreeTerms(books: Books, user: UserRow, application: Application): Promise<LoanTerms> {

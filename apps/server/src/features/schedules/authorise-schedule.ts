@@ -1,5 +1,6 @@
 import { type BodyOf, Refusal, type ScheduleTerms } from '@naira/contract';
 import { MINUTE_MS, MOST_SCHEDULES } from '@naira/rules';
+import { authoriseOnce } from '../../checkout/authorise-once.ts';
 import { fingerprintOf } from '../../checkout/pay.ts';
 import type { PaymentPlan } from '../../checkout/payment.ts';
 import { readCustomer } from '../../identity/customers.ts';
@@ -7,7 +8,7 @@ import { withPin } from '../../identity/pin.ts';
 import { withBooks } from '../../ledger/locking.ts';
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
-import { type Db, toJson } from '../../platform/database/tables.ts';
+import { toJson } from '../../platform/database/tables.ts';
 import type { SignedInCustomer } from '../../platform/http/route.ts';
 import { newId } from '../../platform/ids.ts';
 import { agree, timingOf } from './agreement.ts';
@@ -17,8 +18,6 @@ import { planOrder, rehearse } from './terms.ts';
 
 /** Each one looks a name up, so it is limited as other look-ups are. */
 const LOOK_UPS = { what: 'schedule requests', most: 120, windowMs: 10 * MINUTE_MS };
-
-type Identity = Pick<ScheduleRow, 'userId' | 'reference' | 'fingerprint'>;
 
 export async function previewSchedule(
   context: Context,
@@ -30,7 +29,6 @@ export async function previewSchedule(
   );
 }
 
-/** Repeating it is safe: the same reference and details answer the first schedule, and cost no PIN attempt. */
 export async function createSchedule(
   context: Context,
   { userId, sessionId, body }: SignedInCustomer & { body: BodyOf<'POST /v1/schedules'> },
@@ -39,26 +37,29 @@ export async function createSchedule(
   const paid = Object.values(order).flatMap((details) => Object.entries(details).map(String).sort());
   const fingerprint = fingerprintOf([paid, amountKobo, timingOf(body)]);
   const identity = { userId, reference: body.reference, fingerprint };
-  const earlier = await findEarlier(context.db, identity);
-  if (earlier) return earlier;
+  return authoriseOnce(
+    context,
+    { userId, sessionId, pin: body.pin },
+    {
+      what: 'schedule',
+      fingerprint,
+      find: (db) => schedulesOf(db, userId).where('reference', '=', body.reference).executeTakeFirst(),
+      prepare: () => lookUp(context, { userId, order, amountKobo }),
+      async record(books, user, plan) {
+        const open = await schedulesOf(books.db, userId).where('status', 'in', OPEN_STATUSES).execute();
+        if (open.length >= MOST_SCHEDULES)
+          throw new Refusal('limit_exceeded', `You can have ${MOST_SCHEDULES} schedules. Cancel one first.`);
 
-  const plan = await lookUp(context, { userId, order, amountKobo });
-  return withPin(context, { userId, sessionId, pin: body.pin }, async (books, user) => {
-    // A double tap gets past the first look together with its twin.
-    const twin = await findEarlier(books.db, identity);
-    if (twin) return twin;
-    const open = await schedulesOf(books.db, userId).where('status', 'in', OPEN_STATUSES).execute();
-    if (open.length >= MOST_SCHEDULES)
-      throw new Refusal('limit_exceeded', `You can have ${MOST_SCHEDULES} schedules. Cancel one first.`);
-
-    const agreement = await agree(books, user, plan, body);
-    books.changed(userId, ['schedules']);
-    return books.db
-      .insertInto('schedules')
-      .values({ ...identity, ...agreement, id: newId(books.now), order: toJson(order), revision: 0 })
-      .returningAll()
-      .executeTakeFirstOrThrow();
-  });
+        const agreement = await agree(books, user, plan, body);
+        books.changed(userId, ['schedules']);
+        return books.db
+          .insertInto('schedules')
+          .values({ ...identity, ...agreement, id: newId(books.now), order: toJson(order), revision: 0 })
+          .returningAll()
+          .executeTakeFirstOrThrow();
+      },
+    },
+  );
 }
 
 export async function renewSchedule(
@@ -79,14 +80,4 @@ export async function renewSchedule(
 async function lookUp(context: Context, wanted: Parameters<typeof planOrder>[1]): Promise<PaymentPlan> {
   await spendAttempt(context, LOOK_UPS, wanted.userId);
   return planOrder(context, wanted);
-}
-
-async function findEarlier(
-  db: Db,
-  { userId, reference, fingerprint }: Identity,
-): Promise<ScheduleRow | undefined> {
-  const earlier = await schedulesOf(db, userId).where('reference', '=', reference).executeTakeFirst();
-  if (earlier && earlier.fingerprint !== fingerprint)
-    throw new Refusal('reference_conflict', 'This reference was already used for a different schedule.');
-  return earlier;
 }
