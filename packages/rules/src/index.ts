@@ -35,6 +35,7 @@ export * from './sandbox-values.ts';
 export * from './savings-interest.ts';
 export * from './savings-plans.ts';
 export * from './schedules.ts';
+export * from './sizes.ts';
 export * from './staff-password.ts';
 export * from './statements.ts';
 export * from './transaction-words.ts';

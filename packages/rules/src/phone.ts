@@ -15,3 +15,8 @@ export function parsePhone(text: string): string | undefined {
 export function formatPhone(phone: string): string {
   return phone.replace(/^\+234(\d{3})(\d{3})(\d{4})$/, '0$1 $2 $3');
 }
+
+/** `+2348031234567` as `08031234567`. Any other text is left as it is. */
+export function nationalPhone(phone: string): string {
+  return phone.replace(/^\+234/, '0');
+}

@@ -3,7 +3,9 @@ import Fastify, { type FastifyInstance } from 'fastify';
 import { Gauge, Histogram, Registry, collectDefaultMetrics } from 'prom-client';
 import type { App } from '../app.ts';
 import { queueSizes } from '../features/back-office/queue-sizes.ts';
+import { IS_PENDING } from '../ledger/read-transactions.ts';
 import type { Context } from '../platform/context.ts';
+import { dueWorkLag } from '../platform/due-work-lag.ts';
 import { readinessOf } from '../platform/http/readiness.ts';
 
 const BUCKETS_SECONDS = [0.005, 0.025, 0.1, 0.25, 1, 2.5, 10];
@@ -53,9 +55,8 @@ async function readDatabase(context: Context): Promise<Registry> {
     "How long a job's oldest due row has waited",
     'work',
   );
-  for (const job of context.features.flatMap((feature) => feature.dueWork ?? [])) {
-    if (job.dueSince) behind.set({ work: job.name }, secondsSince(await job.dueSince(context)));
-  }
+  for (const { name, dueSince } of await dueWorkLag(context))
+    behind.set({ work: name }, secondsSince(dueSince));
 
   const queues = gauge('wallet_staff_queue_size', 'Items that wait for staff, counted up to 999', 'queue');
   for (const { name, count } of (await queueSizes(context)).items) queues.set({ queue: name }, count);
@@ -63,8 +64,7 @@ async function readDatabase(context: Context): Promise<Registry> {
   const pending = await context.db
     .selectFrom('transactions')
     .select(({ fn }) => [fn.countAll<number>().as('count'), fn.min('createdAt').as('oldest')])
-    .where('nextCheckAt', 'is not', null)
-    .where('status', '=', 'pending')
+    .where(IS_PENDING)
     .executeTakeFirstOrThrow();
   gauge('wallet_pending_payments', "Payments that wait for a provider's answer").set(pending.count);
   gauge('wallet_oldest_pending_payment_seconds', 'The age of the oldest').set(secondsSince(pending.oldest));

@@ -6,7 +6,7 @@ import { forgetDevice, listDevices } from './devices.ts';
 import { hashPin, withPin } from './pin.ts';
 import { readTyped } from './read-typed.ts';
 import { securityAlert } from './security-alert.ts';
-import { endSessions, refreshSession, withSession } from './sessions.ts';
+import { endSession, refreshSession, withSession } from './sessions.ts';
 
 export const accountRoutes = [
   route('GET /v1/me', async ({ db, clock }, { userId }) =>
@@ -26,7 +26,7 @@ export const accountRoutes = [
 
   route('POST /v1/auth/refresh', (context, { body }) => refreshSession(context, body.refreshToken)),
   route('POST /v1/auth/log-out', async (context, { userId, sessionId }) => {
-    await transact(context, (work) => endSessions(work, userId, { only: sessionId }));
+    await transact(context, (work) => endSession(work, { userId, sessionId }));
     return DONE;
   }),
   route('GET /v1/devices', async ({ db }, { userId, sessionId }) => ({

@@ -89,16 +89,12 @@ export function withSession<Result>(
   });
 }
 
-/** Ends all of a customer's sign-ins, or `only` one, or all `except` one, and closes their sockets. */
-export async function endSessions(
-  work: Work,
-  userId: string,
-  { only, except }: { only?: string; except?: string } = {},
-): Promise<void> {
-  let ended = work.db.deleteFrom('sessions').where('userId', '=', userId);
-  if (only) ended = ended.where('id', '=', only);
-  if (except) ended = ended.where('id', '<>', except);
-  await ended.execute();
+/** Closes its sockets too. The device stays known. */
+export async function endSession(work: Work, { userId, sessionId }: SignedInCustomer): Promise<void> {
+  await work.db
+    .deleteFrom('sessions')
+    .where((where) => where.and({ id: sessionId, userId }))
+    .execute();
   work.changed(userId, ['devices', SIGN_INS_TOPIC]);
 }
 

@@ -1,4 +1,4 @@
-import { CAC_KINDS, CAC_LIMITS, CAC_STATUSES } from '@naira/rules';
+import { CAC_KINDS, CAC_LIMITS, CAC_STATUSES, MEGABYTE } from '@naira/rules';
 import Type, { type Static } from 'typebox';
 import {
   Amount,
@@ -130,7 +130,7 @@ export const cacRoutes = {
       nameChoice: Type.Optional(Type.Integer({ minimum: 1, maximum: 2, description: '1 or 2' })),
       reason: RequiredText(500),
     }),
-    upload: { maxBytes: CAC_LIMITS.certificateMegabytes * 1024 * 1024 },
+    upload: { maxBytes: CAC_LIMITS.certificateMegabytes * MEGABYTE },
     response: StaffCacFiling,
   },
 } satisfies RouteTable;

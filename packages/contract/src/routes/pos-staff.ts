@@ -1,4 +1,4 @@
-import { POS_FILE_LIMITS } from '@naira/rules';
+import { MEGABYTE, POS_FILE_LIMITS } from '@naira/rules';
 import Type, { type Static } from 'typebox';
 import {
   Closed,
@@ -58,7 +58,7 @@ const fileFields = {
   /** The most rows, and problems, to list in the answer. By default all are. */
   listed: Type.Optional(Type.Integer({ minimum: 0 })),
 };
-const upload = { maxBytes: POS_FILE_LIMITS.megabytes * 1024 * 1024 };
+const upload = { maxBytes: POS_FILE_LIMITS.megabytes * MEGABYTE };
 const Reason = Closed({ reason: RequiredText(500) });
 const { id: _id, ...saleFields } = PosSale.properties;
 

@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@naira/rules';
 import { Closed, Id, OneOf } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
 import type { Static } from 'typebox';
@@ -5,7 +6,7 @@ import type { Static } from 'typebox';
 export const PhotoPurpose = OneOf(['selfie', 'id_photo', 'signature', 'chat_photo']);
 export type PhotoPurpose = Static<typeof PhotoPurpose>;
 
-export const PHOTO_UPLOAD = { maxBytes: 10 * 1024 * 1024 };
+export const PHOTO_UPLOAD = { maxBytes: 10 * MEGABYTE };
 
 export const uploadRoutes = {
   'POST /v1/uploads': {

@@ -3,6 +3,7 @@ import { sumKobo } from '@naira/rules';
 import { presentUser } from '../../identity/customers.ts';
 import { namedCustomer } from '../../identity/named-people.ts';
 import { summariseTransaction } from '../../ledger/present-transaction.ts';
+import { IS_PENDING } from '../../ledger/read-transactions.ts';
 import { readWallet } from '../../ledger/wallets.ts';
 import type { Context, Feature } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
@@ -55,8 +56,8 @@ async function describeCustomer(
     db
       .selectFrom('transactions')
       .select('amountKobo')
-      .where((where) => where.and({ userId, status: 'pending' }))
-      .where('nextCheckAt', 'is not', null)
+      .where('userId', '=', userId)
+      .where(IS_PENDING)
       .execute(),
   ]);
   return {

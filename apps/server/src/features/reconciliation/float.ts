@@ -1,6 +1,7 @@
 import type { Float } from '@naira/contract';
 import { type Kobo, MINUTE_MS, formatNaira, lagosDay } from '@naira/rules';
-import { sql } from 'kysely';
+import { type RawBuilder, sql } from 'kysely';
+import { IS_PENDING } from '../../ledger/read-transactions.ts';
 import { closeCase, openCase } from '../../operations/cases.ts';
 import type { Context } from '../../platform/context.ts';
 import { claimDue } from '../../platform/database/claim-due.ts';
@@ -81,16 +82,14 @@ async function alertIfLow(work: Work, provider: string, balanceKobo: Kobo, lowKo
 }
 
 function owedToCustomers(db: Db): Promise<Float['owed']> {
-  const total = (column: string, rows: string): ReturnType<typeof sql<Kobo>> =>
-    sql<Kobo>`(select coalesce(sum(${sql.raw(column)}), 0)::bigint from ${sql.raw(rows)})`;
+  const total = (column: string, rows: RawBuilder<unknown>): RawBuilder<Kobo> =>
+    sql<Kobo>`(select coalesce(sum(${sql.raw(column)}), 0)::bigint from ${rows})`;
   return db
     .selectNoFrom([
-      total('balance_kobo', 'wallets').as('walletsKobo'),
-      total('balance_kobo', 'pockets').as('savingsKobo'),
-      total('amount_kobo', "transactions where next_check_at is not null and status = 'pending'").as(
-        'pendingKobo',
-      ),
-      total('amount_kobo', 'suspense_deposits where released_at is null').as('suspenseKobo'),
+      total('balance_kobo', sql`wallets`).as('walletsKobo'),
+      total('balance_kobo', sql`pockets`).as('savingsKobo'),
+      total('amount_kobo', sql`transactions where ${IS_PENDING}`).as('pendingKobo'),
+      total('amount_kobo', sql`suspense_deposits where released_at is null`).as('suspenseKobo'),
     ])
     .executeTakeFirstOrThrow();
 }

@@ -11,8 +11,10 @@ import {
   sumKobo,
 } from '@naira/rules';
 import { sql } from 'kysely';
+import { IS_PENDING } from '../../ledger/read-transactions.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Db } from '../../platform/database/tables.ts';
+import { dueWorkLag } from '../../platform/due-work-lag.ts';
 import { type Totals, readTotals } from './roll-up.ts';
 
 const DAYS_SHOWN = 30;
@@ -76,7 +78,7 @@ async function pendingAges(db: Db, now: Date): Promise<Dashboard['pendingAges']>
   const { rows } = await sql<{ band: number; count: number; amountKobo: Kobo }>`
     select width_bucket(extract(epoch from ${now}::timestamptz - created_at) * 1000, ${limitsMs}::numeric[]) as band,
       count(*) as count, sum(amount_kobo)::bigint as amount_kobo
-    from transactions where next_check_at is not null and status = 'pending' group by 1`.execute(db);
+    from transactions where ${IS_PENDING} group by 1`.execute(db);
   return AGES.map(({ age }, index) => {
     const { count = 0, amountKobo = ZERO_KOBO } = rows.find(({ band }) => band === index) ?? {};
     return { age, count, amountKobo };
@@ -84,10 +86,6 @@ async function pendingAges(db: Db, now: Date): Promise<Dashboard['pendingAges']>
 }
 
 async function dueWorkBehind(context: Context): Promise<Dashboard['dueWork']> {
-  const behind: Dashboard['dueWork'] = [];
-  for (const job of context.features.flatMap((feature) => feature.dueWork ?? [])) {
-    if (job.dueSince)
-      behind.push({ name: job.name, dueSince: (await job.dueSince(context))?.toISOString() ?? null });
-  }
-  return behind;
+  const lags = await dueWorkLag(context);
+  return lags.map(({ name, dueSince }) => ({ name, dueSince: dueSince?.toISOString() ?? null }));
 }

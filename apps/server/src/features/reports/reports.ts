@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { summariseTransaction } from '../../ledger/present-transaction.ts';
+import { IS_PENDING } from '../../ledger/read-transactions.ts';
 import type { Feature } from '../../platform/context.ts';
 import { pageOf } from '../../platform/database/paging.ts';
 import { route } from '../../platform/http/route.ts';
@@ -11,7 +12,7 @@ import { trialBalance } from './trial-balance.ts';
 
 /** Gathered first through the index of checks, so that sorting by id never walks the whole table. */
 const PENDING_IDS = sql<string>`any(array(
-  select id from transactions where next_check_at is not null and status = 'pending'))`;
+  select id from transactions where ${IS_PENDING}))`;
 
 export const reports: Feature = {
   migrations: { '620-reports': reportsSchema },

@@ -18,7 +18,7 @@ export async function beginEnrolment({ db, keys }: Context, member: StaffRow): P
 }
 
 /** Codes follow real time, give or take one step, and each works once. */
-export async function spendCode(
+export async function spendAuthenticatorCode(
   work: Work,
   { id, sealedAuthenticatorKey }: StaffRow,
   typed: string,

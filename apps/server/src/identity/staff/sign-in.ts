@@ -5,7 +5,7 @@ import { forgetAttempts, spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import { transact } from '../../platform/work.ts';
 import { passwordMatches } from '../passwords.ts';
-import { beginEnrolment, spendCode } from './authenticator.ts';
+import { beginEnrolment, spendAuthenticatorCode } from './authenticator.ts';
 import { findMember, staffEmail } from './members.ts';
 import { startStaffSession } from './staff-sessions.ts';
 
@@ -30,7 +30,7 @@ export async function signInStaff(
   }
 
   return transact(context, async (work) => {
-    if (needsCode) await spendCode(work, member, code ?? '');
+    if (needsCode) await spendAuthenticatorCode(work, member, code ?? '');
     await forgetAttempts(context, SIGN_INS, email, work.db);
     logStaffAction(work, member, {
       action: needsCode && !isEnrolled ? 'Set up an authenticator and signed in' : 'Signed in',

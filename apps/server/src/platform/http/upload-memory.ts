@@ -1,4 +1,5 @@
-const MEGABYTE = 1024 * 1024;
+import { MEGABYTE } from '@naira/rules';
+
 const MOST_BYTES = 128 * MEGABYTE;
 const MOST_BYTES_OF_ONE_SENDER = 48 * MEGABYTE;
 

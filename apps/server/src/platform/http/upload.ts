@@ -1,12 +1,12 @@
 import { once } from 'node:events';
 import { finished } from 'node:stream/promises';
 import { Refusal } from '@naira/contract';
+import { MEGABYTE } from '@naira/rules';
 import type { FastifyRequest } from 'fastify';
 import { personOf } from './gate.ts';
 import type { UploadedFile } from './route.ts';
 import { reserveForUpload } from './upload-memory.ts';
 
-const MEGABYTE = 1024 * 1024;
 /** Room for the multipart boundaries and headers around the file. */
 const ENVELOPE_BYTES = 16 * 1024;
 

@@ -1,5 +1,5 @@
-import { fullName } from '@naira/rules';
-import { validate as isUuid } from 'uuid';
+import { fullName, nationalPhone } from '@naira/rules';
+import { isId } from '../../platform/ids.ts';
 import type { AccountHolder, VirtualAccount } from '../payments-provider.ts';
 import type { DepositSource, ProviderRecord } from '../provider-account.ts';
 import type { ProviderHttp } from '../provider-http.ts';
@@ -23,7 +23,7 @@ export async function createVirtualAccount(
     tx_ref: ACCOUNT_PREFIX + holder.userId,
     firstname: holder.firstName,
     lastname: holder.lastName,
-    phonenumber: holder.phone.replace('+234', '0'),
+    phonenumber: nationalPhone(holder.phone),
     narration: accountName.slice(0, 100),
   });
   const account = dataOf(reply);
@@ -44,7 +44,7 @@ export function depositSource(http: ProviderHttp): DepositSource {
         // Its own id, not the one that was asked for, which could be spelt another way.
         providerReference: depositReference(charge),
         amountKobo: textAt(charge, 'currency') === 'NGN' ? koboAt(charge, 'amount') : undefined,
-        userId: isUuid(userId) ? userId : undefined,
+        userId: isId(userId) ? userId : undefined,
         accountLabel,
         senderName: textAt(sender, 'originatorname'),
         senderBank: textAt(sender, 'bankname'),

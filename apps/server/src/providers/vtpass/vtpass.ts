@@ -1,4 +1,4 @@
-import { KOBO_PER_NAIRA, MINUTE_MS, inLagos } from '@naira/rules';
+import { KOBO_PER_NAIRA, MINUTE_MS, inLagos, nationalPhone } from '@naira/rules';
 import type { ProviderSettings } from '../../platform/provider-settings.ts';
 import { type BillsProvider, type LiveTools, outcomeOfAbsence } from '../live-tools.ts';
 import { wholeKobo } from '../micro-naira.ts';
@@ -82,7 +82,6 @@ export function readVtpassEvent(event: unknown): string | undefined {
 
 function purchaseFields(order: BillOrder): Record<string, unknown> {
   const { billerCode, productCode, customerId, quantity } = order;
-  const national = (phone: string): string => phone.replace('+234', '0');
   const category = VTPASS_BILLERS.get(billerCode)?.category;
   const common = {
     request_id: order.providerReference,
@@ -90,12 +89,12 @@ function purchaseFields(order: BillOrder): Record<string, unknown> {
     amount: order.amountKobo / KOBO_PER_NAIRA,
   };
   // For airtime `phone` is who receives it. Elsewhere it is only the buyer's contact.
-  if (category === 'airtime') return { ...common, phone: national(customerId ?? '') };
+  if (category === 'airtime') return { ...common, phone: nationalPhone(customerId ?? '') };
   return {
     ...common,
-    phone: national(category === 'data' ? (customerId ?? '') : order.phone),
+    phone: nationalPhone(category === 'data' ? (customerId ?? '') : order.phone),
     variation_code: productCode,
-    billersCode: customerId === null ? undefined : national(customerId),
+    billersCode: customerId === null ? undefined : nationalPhone(customerId),
     quantity: category === 'exam' ? quantity : undefined,
     subscription_type: billerCode === 'dstv' || billerCode === 'gotv' ? 'change' : undefined,
   };

@@ -1,5 +1,5 @@
 import { Refusal } from '@naira/contract/client';
-import { POS_FILE_LIMITS, groupThousands } from '@naira/rules';
+import { MEGABYTE, POS_FILE_LIMITS, groupThousands } from '@naira/rules';
 import { Unzip, UnzipInflate } from 'fflate';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
@@ -79,7 +79,7 @@ function requireWithinLimits(zip: Buffer): void {
   for (let start = 0; start < zip.length; start += ZIP_SLICE_BYTES) {
     unzip.push(zip.subarray(start, start + ZIP_SLICE_BYTES), start + ZIP_SLICE_BYTES >= zip.length);
     if (mostRows > POS_FILE_LIMITS.lines) tooManyLines();
-    if (unpackedBytes > POS_FILE_LIMITS.unpackedMegabytes * 1024 * 1024) {
+    if (unpackedBytes > POS_FILE_LIMITS.unpackedMegabytes * MEGABYTE) {
       refuseFile(
         `A workbook can unpack to at most ${POS_FILE_LIMITS.unpackedMegabytes} MB. Split it, or save it as CSV.`,
         'too_large',
