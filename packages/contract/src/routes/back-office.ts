@@ -27,6 +27,7 @@ export const NamedPerson = Closed({ id: Id, name: Type.String() });
 export type NamedPerson = Static<typeof NamedPerson>;
 
 export const ReasonOnly = Closed({ reason: StaffReason });
+export const Verdict = Closed({ approve: Type.Boolean(), note: StaffReason });
 
 const Approval = Closed({
   id: Id,
@@ -97,7 +98,7 @@ export const backOfficeRoutes = {
   'POST /ops/v1/approvals/:id/decision': {
     summary: "Approve a colleague's request, which carries it out, or decline any",
     access: 'operations',
-    body: Closed({ approve: Type.Boolean(), note: StaffReason }),
+    body: Verdict,
     response: Done,
   },
   'GET /ops/v1/staff-log': {

@@ -15,7 +15,7 @@ import {
   payFields,
 } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
-import { NamedPerson } from './back-office.ts';
+import { NamedPerson, StaffReason } from './back-office.ts';
 import { Transaction } from './transactions.ts';
 
 /** A proprietor or director. The ids are uploads with the purposes `id_photo` and `signature`. */
@@ -118,7 +118,7 @@ export const cacRoutes = {
   'POST /ops/v1/cac/filings/:id/decision': {
     summary: 'Start the review, query the filing, or reject and refund it. The customer reads the note',
     access: 'operations',
-    body: Closed({ status: OneOf(['in_review', 'query', 'rejected']), note: RequiredText(500) }),
+    body: Closed({ status: OneOf(['in_review', 'query', 'rejected']), note: StaffReason }),
     response: StaffCacFiling,
   },
   'POST /ops/v1/cac/filings/:id/approval': {
@@ -128,7 +128,7 @@ export const cacRoutes = {
       registrationNumber: RequiredText(40),
       /** Which of the proposed names was registered. By default, the first. */
       nameChoice: Type.Optional(Type.Integer({ minimum: 1, maximum: 2, description: '1 or 2' })),
-      reason: RequiredText(500),
+      reason: StaffReason,
     }),
     upload: { maxBytes: CAC_LIMITS.certificateMegabytes * MEGABYTE },
     response: StaffCacFiling,

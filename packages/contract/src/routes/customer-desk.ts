@@ -13,7 +13,7 @@ import {
   pageFields,
 } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
-import { NamedPerson, Proposed, StaffReason, StaffViewOfNotice } from './back-office.ts';
+import { NamedPerson, Proposed, ReasonOnly, StaffReason, StaffViewOfNotice } from './back-office.ts';
 import { TransactionSummary, Wallet } from './home.ts';
 import { KycStatus, User } from './sessions.ts';
 import { TransactionType } from './transactions.ts';
@@ -69,13 +69,13 @@ export const customerDeskRoutes = {
   'POST /ops/v1/customers/:id/freeze': {
     summary: "Stop a customer's payments. Money can still come in",
     access: 'support',
-    body: Closed({ reason: StaffReason }),
+    body: ReasonOnly,
     response: Done,
   },
   'POST /ops/v1/customers/:id/unfreeze': {
     summary: 'Lift a freeze that staff made',
     access: 'operations',
-    body: Closed({ reason: StaffReason }),
+    body: ReasonOnly,
     response: Done,
   },
   'POST /ops/v1/customers/:id/adjustments': {

@@ -16,6 +16,7 @@ import {
   payFields,
 } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
+import { StaffReason, Verdict } from './back-office.ts';
 import { Transaction } from './transactions.ts';
 
 const Blockers = Type.Array(Closed({ code: Type.String(), message: Type.String() }));
@@ -61,8 +62,6 @@ export const Deletion = Closed({
 });
 export type Deletion = Static<typeof Deletion>;
 
-const Note = RequiredText(500);
-
 export const deletionRoutes = {
   'GET /v1/deletion-request': {
     summary: 'What blocks deletion, and the closing payout on offer',
@@ -95,13 +94,13 @@ export const deletionRoutes = {
   'POST /ops/v1/deletions/:id/decision': {
     summary: 'Erase the customer, or withdraw the request and unfreeze the account',
     access: 'operations',
-    body: Closed({ approve: Type.Boolean(), note: Note }),
+    body: Verdict,
     response: Done,
   },
   'POST /ops/v1/deletions/:id/sealed-record': {
     summary: "Open a deleted customer's sealed identity record; the reason is logged",
     access: 'admin',
-    body: Closed({ note: Note }),
+    body: Closed({ note: StaffReason }),
     response: { files: ['application/json'] },
   },
 } satisfies RouteTable;

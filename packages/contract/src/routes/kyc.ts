@@ -1,19 +1,7 @@
 import Type, { type Static } from 'typebox';
-import {
-  Closed,
-  Done,
-  Id,
-  Instant,
-  LagosDay,
-  Nullable,
-  OneOf,
-  Page,
-  RequiredText,
-  Text,
-  pageFields,
-} from '../fields.ts';
+import { Closed, Done, Id, Instant, LagosDay, Nullable, OneOf, Page, Text, pageFields } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
-import { Proposed } from './back-office.ts';
+import { Proposed, ReasonOnly, Verdict } from './back-office.ts';
 import { User } from './sessions.ts';
 
 export const IdType = OneOf(['bvn', 'nin']);
@@ -55,8 +43,6 @@ export const IdentityReview = Closed({
 });
 export type IdentityReview = Static<typeof IdentityReview>;
 
-const Verdict = Closed({ approve: Type.Boolean(), note: RequiredText(500) });
-
 export const kycRoutes = {
   'POST /v1/kyc': {
     summary:
@@ -95,7 +81,7 @@ export const kycRoutes = {
   'POST /ops/v1/customers/:id/kyc-review': {
     summary: 'Return a verified customer to pending, for review',
     access: 'operations',
-    body: Closed({ reason: RequiredText(500) }),
+    body: ReasonOnly,
     response: Done,
   },
   'GET /ops/v1/selfies/:id': {

@@ -14,7 +14,7 @@ import {
   pageFields,
 } from '../fields.ts';
 import type { RouteTable } from '../route-spec.ts';
-import { NamedPerson } from './back-office.ts';
+import { NamedPerson, ReasonOnly } from './back-office.ts';
 import { PosDay, PosDaysQuery, PosSale, PosTerminal, PosTerminalStatus } from './pos.ts';
 
 export const OwnedPosTerminal = Closed({ ...PosTerminal.properties, customer: NamedPerson });
@@ -59,7 +59,6 @@ const fileFields = {
   listed: Type.Optional(Type.Integer({ minimum: 0 })),
 };
 const upload = { maxBytes: POS_FILE_LIMITS.megabytes * MEGABYTE };
-const Reason = Closed({ reason: RequiredText(500) });
 const { id: _id, ...saleFields } = PosSale.properties;
 
 export const posStaffRoutes = {
@@ -94,7 +93,7 @@ export const posStaffRoutes = {
   'POST /ops/v1/pos/terminals/:id/unlink': {
     summary: 'End a link',
     access: 'operations',
-    body: Reason,
+    body: ReasonOnly,
     response: PosTerminal,
   },
   'POST /ops/v1/pos/settlement-files': {
@@ -140,7 +139,7 @@ export const posStaffRoutes = {
   'POST /ops/v1/pos/imports/:id/void': {
     summary: "Remove a file's sales, or its unpaid settlements",
     access: 'operations',
-    body: Reason,
+    body: ReasonOnly,
     response: PosImport,
   },
 } satisfies RouteTable;
