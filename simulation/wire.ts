@@ -5,7 +5,7 @@ import { signWebhook } from '../apps/server/src/platform/http/webhook-signature.
 import { TEST_SECRETS } from '../apps/server/src/testing/sandbox-driver.ts';
 
 /** The model's amounts are plain numbers. */
-export type Plain<Value> = Value extends number
+type Plain<Value> = Value extends number
   ? number
   : Value extends FormData
     ? Value

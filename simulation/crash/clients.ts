@@ -21,7 +21,7 @@ interface Payment {
   send(node: SandboxDriver): Promise<Transaction | undefined>;
 }
 
-export interface Acknowledged extends Payment {
+interface Acknowledged extends Payment {
   nodeUrl: string;
   /** A deposit's webhook is answered without one. */
   answer: Transaction | undefined;

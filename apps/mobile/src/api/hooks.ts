@@ -4,11 +4,9 @@ import { MINUTE_MS } from '@naira/rules';
 import {
   type InfiniteData,
   type UseInfiniteQueryResult,
-  type UseMutationResult,
   type UseQueryResult,
   keepPreviousData,
   useInfiniteQuery,
-  useMutation,
   useQuery,
 } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
@@ -120,13 +118,6 @@ export function listedItems(id: string): object[] {
     .map((query) => query.state.data as Listing | undefined)
     .flatMap((listing) => listing?.recent ?? listing?.pages?.flatMap((page) => page.items) ?? [])
     .filter((item) => item.id === id);
-}
-
-/** `change`, for a screen that draws the call's progress or result itself. */
-export function useApiMutation<Name extends RouteName>(
-  name: Name,
-): UseMutationResult<ResponseOf<Name>, Error, RequestOf<Name>> {
-  return useMutation({ mutationFn: (request) => write<ResponseOf<Name>>(name, request) });
 }
 
 /** Stores an answer that is already known, so that the screen which reads it opens without waiting. */

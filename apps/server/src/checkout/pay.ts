@@ -44,7 +44,7 @@ export async function pay<Details>(
 }
 
 /** The payment that a request with a reference and a PIN asks for. */
-export function paymentIn({
+function paymentIn({
   userId,
   sessionId,
   body,

@@ -49,7 +49,7 @@ export interface PaymentDraft {
 }
 
 /** The PIN on a signed-in device, or a standing order that the customer authorised with it earlier. */
-export type Authority = { pin: string; sessionId: string } | 'standing order';
+type Authority = { pin: string; sessionId: string } | 'standing order';
 
 export interface Payment {
   userId: string;

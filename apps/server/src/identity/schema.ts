@@ -40,7 +40,7 @@ export interface UserRow {
 }
 
 /** A device that has passed a code, and can sign in without another. */
-export interface DeviceRow {
+interface DeviceRow {
   id: string;
   userId: string;
   keyHash: string;

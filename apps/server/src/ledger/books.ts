@@ -16,7 +16,7 @@ export const LOCKED_FIELDS = [
 ] as const;
 export type LockedWallet = Pick<WalletRow, (typeof LOCKED_FIELDS)[number]>;
 
-export interface Posting {
+interface Posting {
   from: Account;
   to: Account;
   amountKobo: Kobo;
@@ -31,7 +31,7 @@ const AMENDABLE = [
   'timeline',
   'nextCheckAt',
 ] as const;
-export type Amendment = Partial<Pick<TransactionRow, (typeof AMENDABLE)[number]>>;
+type Amendment = Partial<Pick<TransactionRow, (typeof AMENDABLE)[number]>>;
 
 /**
  * A database transaction that holds some wallets' locks, and the only way to move money. What it records is

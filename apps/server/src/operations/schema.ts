@@ -54,7 +54,7 @@ export interface ApprovalRow {
   decidedAt: Date | null;
 }
 
-export interface StaffLogRow {
+interface StaffLogRow {
   id: string;
   staffId: string;
   action: string;

@@ -18,7 +18,7 @@ const PROGRESS = {
   columns: ['channels', 'unsent', 'attempts', 'nextAttemptAt', 'failure'],
 } as const;
 
-export const SEND_MESSAGES = 'send messages';
+const SEND_MESSAGES = 'send messages';
 
 /** A notice is written already leased to the node that made it, which saves claiming it and reading it back. */
 export const FIRST_ATTEMPT_LEASE_MS = MINUTE_MS;

@@ -16,7 +16,7 @@ import {
 import { messageOf } from '../../api';
 import type { Given } from './rules';
 
-export interface Focusable {
+interface Focusable {
   focus: () => void;
 }
 

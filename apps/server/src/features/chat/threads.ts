@@ -6,7 +6,7 @@ import type { ThreadRow } from './schema.ts';
 
 export type Side = ChatMessage['senderRole'];
 
-export const READ_MARKERS = { user: 'readByUserId', agent: 'readByAgentId' } as const;
+const READ_MARKERS = { user: 'readByUserId', agent: 'readByAgentId' } as const;
 
 export const chatsQueue: StaffQueue = {
   name: 'chats',

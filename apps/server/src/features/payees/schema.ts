@@ -5,7 +5,7 @@ declare module '../../platform/database/tables.ts' {
 }
 
 /** What a customer did with the payee of one payment. The name and number stay on the transaction alone. */
-export interface PayeeMark {
+interface PayeeMark {
   userId: string;
   transactionId: string;
   /** Null hides the payee until they are paid again. */

@@ -24,7 +24,7 @@ export interface TerminalRow extends Pick<
 }
 
 /** A reversal is a row of its own beside the approved one, so the order in which they arrive cannot matter. */
-export interface SaleRow extends Omit<PosSale, 'soldAt'> {
+interface SaleRow extends Omit<PosSale, 'soldAt'> {
   terminalId: string;
   date: Day;
   soldAt: Date;

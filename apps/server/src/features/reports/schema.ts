@@ -7,7 +7,7 @@ declare module '../../platform/database/tables.ts' {
 }
 
 /** One row: how far the day totals reach, and the next stretch, which waits for transactions still under way. */
-export interface RollUpRow {
+interface RollUpRow {
   /** Null until the first roll-up. */
   rolledTo: Date | null;
   nextTo: Date | null;

@@ -16,7 +16,7 @@ export interface BulkWrites {
   ): void;
 }
 
-export interface UpdateShape<Stored> {
+interface UpdateShape<Stored> {
   key: keyof Stored & string;
   columns: readonly (keyof Stored & string)[];
 }

@@ -30,7 +30,7 @@ const AWKWARD_TEXTS = [
 const AWKWARD_NUMBERS = [0, -1, 0.5, 2 ** 31, 2 ** 53, 1e21, -1e308];
 const awkwardText = fc.oneof(fc.constantFrom(...AWKWARD_TEXTS), fc.string({ unit: 'binary' }), fc.string());
 
-export const isId = (schema: Schema): boolean => schema.pattern === (Id as Schema).pattern;
+const isId = (schema: Schema): boolean => schema.pattern === (Id as Schema).pattern;
 export const matches = (schema: Schema, value: unknown): boolean => Check(schema, value);
 
 function plausibleFor(schema: Schema, field: string): unknown[] {
