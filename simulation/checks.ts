@@ -10,8 +10,9 @@ import type { World } from './world.ts';
 const LOAN_STATUSES = { asking: 'awaiting_guarantors', review: 'under_review', running: 'disbursed' };
 
 /** After every jump of the clock: each wallet, plan, open loan and unsettled payment is as the model has it. */
-export async function checkBalances({ app, bank, customers, errors }: World): Promise<void> {
+export async function checkBalances({ app, bank, provider, customers, errors }: World): Promise<void> {
   assert.deepEqual(errors, [], 'The server logged errors');
+  assert.deepEqual(provider.paidTwice, [], `The provider paid ${provider.paidTwice[0]} twice`);
   const { rows } = await sql<{ name: string; value: string }>`
     select 'wallet ' || user_id as name, balance_kobo::text as value from wallets
     union all select 'plan ' || id, balance_kobo::text from vault_plans join pockets using (id) where status = 'active'

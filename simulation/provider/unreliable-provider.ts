@@ -12,6 +12,7 @@ const PENDING: Outcome = { status: 'pending' };
 export interface UnreliableProvider {
   /** By provider reference. */
   books: Map<string, OrderRecord>;
+  paidTwice: string[];
   /** Once set, every re-query is answered truthfully. */
   hasRecovered: boolean;
   replace(sandbox: PaymentsProvider): PaymentsProvider;
@@ -21,6 +22,7 @@ export interface UnreliableProvider {
 export function unreliableProvider(seed: number, bank: Bank, postEvent: PostEvent): UnreliableProvider {
   const provider: UnreliableProvider = {
     books: new Map(),
+    paidTwice: [],
     hasRecovered: false,
     announce,
     replace: (sandbox) => ({
@@ -46,6 +48,10 @@ export function unreliableProvider(seed: number, bank: Bank, postEvent: PostEven
     if (!isInvited && (fate === 'is lost' || fate === 'arrives with its resend')) return timeOut();
     record.accepted += 1;
     record.isInvited = false;
+    if (record.accepted > 1) {
+      provider.paidTwice.push(order.providerReference);
+      return PENDING;
+    }
 
     switch (fate) {
       case 'arrives with its resend':
