@@ -33,6 +33,11 @@
   gap: 16px;
   overflow-y: auto;
 }
+.detail:focus-visible {
+  border-radius: 12px;
+  outline: 1px solid var(--outline);
+  outline-offset: 3px;
+}
 .item {
   display: block;
   padding: 10px 14px;
