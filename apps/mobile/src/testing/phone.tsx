@@ -1,10 +1,12 @@
-import { afterEach, jest } from '@jest/globals';
+import { afterAll, afterEach, jest } from '@jest/globals';
 import type { User } from '@naira/contract';
 import NetInfo from '@react-native-community/netinfo';
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { forgetSignIn, signIn } from '../api';
+import { queryClient } from '../api/query-client';
 import { App } from '../root';
+import { connection } from '../state/connection';
 import { USER, fakeServer } from './fake-server';
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
@@ -16,6 +18,12 @@ jest.mocked(AppState.addEventListener).mockImplementation((_, listener) => {
 afterEach(() => {
   cleanup();
   forgetSignIn();
+});
+
+// The timers of the cache and of the server probe outlive every screen, and would keep Jest running.
+afterAll(() => {
+  queryClient.clear();
+  connection.hasNetwork = false;
 });
 
 /** The whole app, on Home, just signed in. */

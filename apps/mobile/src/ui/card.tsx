@@ -62,11 +62,11 @@ export function Section({
     <View>
       <Row
         justify="between"
+        lineGap="none"
         wrap
         style={{
           minHeight: TOUCH_TARGET,
           alignContent: 'center',
-          rowGap: 0,
           marginTop: -SPACE.sm,
           paddingHorizontal: 2,
         }}

@@ -46,6 +46,7 @@ export function InfiniteList<Item extends { id: string }>({
       estimatedItemSize={60}
       recycleItems={false}
       keyboardShouldPersistTaps="handled"
+      style={styles.list}
       contentContainerStyle={styles.content}
       refreshing={refresh.isRunning}
       onRefresh={refresh.press}
@@ -93,6 +94,7 @@ export function InfiniteList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   // On the web the list reads these as CSS, which has no paddingHorizontal.
   content: { paddingLeft: SPACE.lg, paddingRight: SPACE.lg, paddingTop: SPACE.sm },
   header: { paddingBottom: SPACE.md },

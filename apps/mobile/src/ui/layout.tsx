@@ -18,6 +18,8 @@ const PADDINGS = StyleSheet.create(
 
 interface BoxProps extends ViewProps {
   gap?: Space;
+  /** Between the lines of a row that wraps, where it differs from `gap`. */
+  lineGap?: Space;
   padding?: Space;
   align?: keyof typeof ALIGNMENTS;
   justify?: keyof typeof JUSTIFICATIONS;
@@ -28,6 +30,7 @@ interface BoxProps extends ViewProps {
 /** Children one under another. */
 export function Stack({
   gap = 'md',
+  lineGap = gap,
   padding,
   align = 'stretch',
   justify = 'start',
@@ -36,7 +39,8 @@ export function Stack({
   ...props
 }: BoxProps): ReactNode {
   const box = {
-    gap: SPACE[gap],
+    columnGap: SPACE[gap],
+    rowGap: SPACE[lineGap],
     alignItems: ALIGNMENTS[align],
     justifyContent: JUSTIFICATIONS[justify],
   };

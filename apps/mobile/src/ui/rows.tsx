@@ -122,13 +122,7 @@ export function DetailRows({
         (row, index) =>
           typeof row === 'object' &&
           row && (
-            <Row
-              key={index}
-              align="start"
-              wrap={isLargeText}
-              style={styles.detail}
-              testID={`detail-${row.label}`}
-            >
+            <Row key={index} align="start" wrap={isLargeText} lineGap="none" testID={`detail-${row.label}`}>
               <Text color="secondary" style={isLargeText ? styles.labelAbove : styles.label}>
                 {row.label}
               </Text>
@@ -168,7 +162,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.sm,
   },
   control: { minHeight: 26, minWidth: 46 },
-  detail: { rowGap: 0 },
   labelAbove: { width: '100%' },
   label: { maxWidth: '55%', flexShrink: 0 },
   copy: { margin: -SPACE.md, marginLeft: -SPACE.lg },

@@ -28,7 +28,7 @@ export function StatusBadge({ label, tone, icon }: StatusLook): ReactNode {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: tint }]}>
       <Drawing aria-hidden size={12} strokeWidth={2.5} color={ink} />
-      <Text variant="label" style={{ color: ink, fontSize: 12 }}>
+      <Text variant="label" maxFontSizeMultiplier={1.6} style={{ color: ink, fontSize: 12 }}>
         {label}
       </Text>
     </Row>
@@ -77,7 +77,7 @@ export function Notice({ tone = 'neutral', icon, title, message, children }: Not
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: SPACE.sm, paddingVertical: 1, borderRadius: RADIUS.round },
+  badge: { maxWidth: '100%', paddingHorizontal: SPACE.sm, paddingVertical: 1, borderRadius: RADIUS.round },
   notice: { borderRadius: RADIUS.field, borderWidth: 1, paddingVertical: 10 },
   actions: { maxWidth: '100%', paddingTop: SPACE.xs, gap: SPACE.xs, alignItems: 'flex-start' },
   noticeIcon: { paddingTop: 1.5 },

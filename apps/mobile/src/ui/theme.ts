@@ -39,7 +39,7 @@ const DARK: Colors = {
   danger: '#FFA39B',
   dangerTint: '#3E1C19',
   earnings: '#F4B63F',
-  brand: '#124A38',
+  brand: '#0F4232',
   scrim: 'rgba(0, 0, 0, 0.65)',
 };
 

@@ -53,7 +53,7 @@ export function ShareSheet({
           testID="shared-receipt"
           style={{ backgroundColor: LIGHT.page, padding: SPACE.lg, gap: SPACE.md }}
         >
-          <Row justify="between">
+          <Row justify="between" gap="xs" wrap>
             <Text variant="strong" color="action">
               Naira Wallet
             </Text>

@@ -72,7 +72,7 @@ export function CustomerIdField({ form, choice: { customerField } }: BillFieldPr
     <TextField
       label={customerField.label}
       kind={KEYBOARDS[customerField.kind]}
-      trailing={customerField.kind === 'phone' && myNumber}
+      trailing={customerField.kind === 'phone' && !form.values.customerId && myNumber}
       {...form.field('customerId')}
       onChange={change}
     />

@@ -87,7 +87,9 @@ function PayHere(): ReactNode {
   return (
     <HeroCard>
       <Stack gap="xs" align="center">
-        <Text color="secondary">{isSandbox ? 'Sandbox: play money only' : 'Pay by transfer to'}</Text>
+        <Text color="secondary" align="center">
+          {isSandbox ? 'Sandbox: play money only' : 'Pay by transfer to'}
+        </Text>
         <Text
           variant="display"
           allowFontScaling={false}

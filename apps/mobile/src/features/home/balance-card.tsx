@@ -32,7 +32,9 @@ export function BalanceCard(): ReactNode {
     <HeroCard>
       <Stack gap="xs">
         <Row gap="none" wrap style={styles.labelRow}>
-          <Text variant="caption">{isOnline ? 'Main balance' : 'Last known balance'}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.4}>
+            {isOnline ? 'Main balance' : 'Last known balance'}
+          </Text>
           <IconButton
             icon={isHidden ? EyeOff : Eye}
             size={16}

@@ -17,7 +17,7 @@ function spokenLabelOf(payee: Payee): string {
 
 export function BankPayees({ fill }: Slots['sendFormTop']): ReactNode {
   const payees = usePayees().filter(({ kind }) => kind === 'bank');
-  const width = useIsLargeText() ? 104 : 62;
+  const maxWidth = useIsLargeText() ? 160 : 88;
   if (payees.length === 0) return null;
   return (
     <SideScroll>
@@ -26,7 +26,7 @@ export function BankPayees({ fill }: Slots['sendFormTop']): ReactNode {
           key={payee.id}
           aria-label={spokenLabelOf(payee)}
           onPress={() => fill(transferTo(payee))}
-          style={{ width, alignItems: 'center', gap: SPACE.xs }}
+          style={{ minWidth: 62, maxWidth, alignItems: 'center', gap: SPACE.xs }}
         >
           <PayeeAvatar payee={payee} />
           <Text variant="caption" color="text" numberOfLines={1} style={{ maxWidth: '100%' }}>

@@ -116,7 +116,7 @@ export function SendScreen({ route }: ScreenProps<'SendMoney'>): ReactNode {
       <AmountField hint={feeAndAllowance} {...form.field('amount')} />
       <TextField label="Narration" placeholder="What is it for? (optional)" {...form.field('narration')} />
       <Slot name="sendFormBottom" props={slot} />
-      {isSandbox && <TestPayees fill={slot.fill} />}
+      {isSandbox && !(accountName && amountKobo) && <TestPayees fill={slot.fill} />}
     </Screen>
   );
 }

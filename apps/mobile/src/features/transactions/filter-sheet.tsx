@@ -72,7 +72,7 @@ export function FilterSheet({
     <SheetFrame title="Filter" footer={footer} onClose={() => close()}>
       <Chips label="Status" options={STATUSES} {...form.field('status')} />
       <Field label="Dates">
-        <Row gap="sm" wrap>
+        <Row gap="sm" lineGap="none" wrap>
           {Object.entries(periodsUpTo(today)).map(([label, period]) => (
             <Chip key={label} label={label} onPress={() => form.fill(period)} />
           ))}

@@ -83,7 +83,7 @@ function TopUpForm({ plan }: { plan: VaultPlan }): ReactNode {
         hint={wallet ? `Main balance ${formatNaira(wallet.balanceKobo)}` : undefined}
         {...form.field('amount')}
       />
-      <Row gap="sm" wrap>
+      <Row gap="sm" lineGap="none" wrap>
         {USUAL_AMOUNTS.map((amountKobo) => (
           <Chip key={amountKobo} label={formatNairaShort(amountKobo)} onPress={() => choose(amountKobo)} />
         ))}

@@ -75,7 +75,7 @@ export function Chips<Value extends string | number>({
   scrolls,
 }: ChoiceProps<Value> & { scrolls?: boolean }): ReactNode {
   const chips = (
-    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!scrolls} style={styles.lines}>
+    <Row role="radiogroup" aria-label={label} gap="sm" wrap={!scrolls} lineGap="none">
       {options.map((option) => (
         <Chip
           key={option.value}
@@ -97,7 +97,6 @@ export function Chips<Value extends string | number>({
 const styles = StyleSheet.create({
   // The pill is drawn smaller than what can be tapped.
   target: { maxWidth: '100%', paddingVertical: SPACE.xs },
-  lines: { rowGap: 0 },
   chip: {
     minHeight: TOUCH_TARGET - 2 * SPACE.xs,
     minWidth: TOUCH_TARGET,

@@ -116,7 +116,7 @@ function credit(books: Books, row: SettlementRow, userId: string): string | null
     type: 'pos_settlement',
     amountKobo: row.netKobo,
     subjectId: row.id,
-    counterparty: { name: `POS terminal ${row.terminalId}` },
+    counterparty: { name: `POS ${row.terminalId}` },
     narration: describe(row),
   }).id;
 }
