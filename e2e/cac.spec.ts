@@ -3,7 +3,7 @@ import { naira } from '@naira/rules';
 import type { Page, Route } from '@playwright/test';
 import { CERTIFICATE_PDF, submitFiling } from '../apps/server/src/testing/cac-driver.ts';
 import { confirmPayment, openApp, press, unlockApp } from './support/app.ts';
-import { decide, openConsole } from './support/console.ts';
+import { decide, openConsole, sideBar } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 import { takeSelfie as choosePhoto } from './support/identity.ts';
 
@@ -78,7 +78,9 @@ test('a query is answered for free, and approval brings the certificate', async 
   const filing = await submitFiling(owner);
   await openApp(page, owner, `/cac/${filing.id}`);
   const desk = await openConsole(browser, server);
-  await desk.getByRole('link', { name: /CAC filings/ }).click();
+  await sideBar(desk)
+    .getByRole('link', { name: /CAC filings/ })
+    .click();
   await desk.getByRole('link', { name: /Adéṣọ̀lá Foods/ }).click();
   await press(desk, 'View documents');
   await expect(desk.getByRole('img', { name: /^Signature of/ })).toHaveJSProperty('naturalWidth', 640);

@@ -3,7 +3,7 @@ import { naira } from '@naira/rules';
 import type { Page } from '@playwright/test';
 import { samplePhoto } from '../apps/server/src/testing/photos.ts';
 import { openApp, press, unlockApp } from './support/app.ts';
-import { openConsole } from './support/console.ts';
+import { openConsole, sideBar } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const MARKUP = '<img src=x onerror="document.title=1"><b>bold</b>';
@@ -29,7 +29,9 @@ test('a customer reports a payment, and an agent answers with its timeline besid
   const ada = await server.customer({ firstName: 'Halima', balanceKobo: naira(10_000) });
   const payment = await ada.transfer({ accountNumber: '1000000004' });
   const desk = await openConsole(browser, server, 'support');
-  await desk.getByRole('link', { name: /^Chats/ }).click();
+  await sideBar(desk)
+    .getByRole('link', { name: /^Chats/ })
+    .click();
 
   await openApp(page, ada, `/transactions/${payment.id}`);
   await press(page, 'Report issue');

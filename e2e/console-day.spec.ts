@@ -3,7 +3,7 @@ import { type Page, test as base, expect } from '@playwright/test';
 import { samplePhoto } from '../apps/server/src/testing/photos.ts';
 import { type ServerProcess, startServerProcess } from '../apps/server/src/testing/server-process.ts';
 import { createScratchDatabase } from '../apps/server/src/testing/scratch-database.ts';
-import { DESKTOP, decide, openConsole } from './support/console.ts';
+import { DESKTOP, decide, openConsole, sideBar } from './support/console.ts';
 
 const NARROW = { ...DESKTOP, width: 1100 };
 
@@ -24,7 +24,6 @@ const test = base.extend<object, { demo: ServerProcess }>({
 test.describe.configure({ timeout: 480_000 });
 test.afterEach(({ browser }) => Promise.all(browser.contexts().map((context) => context.close())));
 
-const sideBar = (page: Page) => page.getByRole('navigation', { name: 'Pages' });
 const listed = (page: Page) => page.getByRole('navigation', { name: 'List' }).getByRole('link');
 const loaded = (page: Page) => expect(page.getByRole('status', { name: 'Loading' })).toHaveCount(0);
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { naira } from '@naira/rules';
 import { confirmPayment, enterPin, openApp, pick, press } from './support/app.ts';
-import { openConsole } from './support/console.ts';
+import { openConsole, sideBar } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('a customer takes the closing payout, and staff complete the deletion', async ({
@@ -11,7 +11,9 @@ test('a customer takes the closing payout, and staff complete the deletion', asy
 }) => {
   const tunde = await server.customer({ firstName: 'Tunde', lastName: 'Bakare', balanceKobo: naira(42) });
   const desk = await openConsole(browser, server);
-  await desk.getByRole('link', { name: /^Deletions/ }).click();
+  await sideBar(desk)
+    .getByRole('link', { name: /^Deletions/ })
+    .click();
 
   await openApp(page, tunde, '/delete-account');
   await expect(page.getByText('You still have ₦42.00')).toBeVisible();

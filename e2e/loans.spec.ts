@@ -6,7 +6,7 @@ import {
   spendAll,
 } from '../apps/server/src/testing/lending.ts';
 import { confirmPayment, enterPin, openApp, press } from './support/app.ts';
-import { openConsole } from './support/console.ts';
+import { openConsole, sideBar } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
 test('Check 9: guarantor expiry', async ({ page, server }) => {
@@ -89,7 +89,9 @@ test("one loan's whole life, through the app and the console", async ({ page, br
   });
 
   await test.step('staff approve it', async () => {
-    await desk.getByRole('link', { name: /^Loans/ }).click();
+    await sideBar(desk)
+      .getByRole('link', { name: /^Loans/ })
+      .click();
     await desk.getByRole('link', { name: 'Stock for the shop' }).click();
     await expect(desk.getByRole('row', { name: 'Tunde Bakare' })).toContainText('Accepted');
     await expect(desk.getByRole('row', { name: 'Play money' })).toContainText('₦300,000.00');

@@ -2,7 +2,7 @@ import { DAY_MS, addDays, lagosDay } from '@naira/rules';
 import type { Page } from '@playwright/test';
 import { linkTerminal, sendSale, workbookOf } from '../apps/server/src/testing/pos-driver.ts';
 import { openApp, press } from './support/app.ts';
-import { openConsole } from './support/console.ts';
+import { openConsole, sideBar } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true }).first();
@@ -24,7 +24,9 @@ test('Check 12: POS settlement', async ({ page, browser, server }) => {
   await expect(shown(page, 'We are confirming that it is yours')).toBeVisible();
 
   const desk = await openConsole(browser, server);
-  await desk.getByRole('link', { name: /POS terminals/ }).click();
+  await sideBar(desk)
+    .getByRole('link', { name: /POS terminals/ })
+    .click();
   await desk.getByRole('link', { name: /2058LA07/ }).click();
   await press(desk, 'Confirm owner');
   await desk.getByLabel('How you confirmed it').fill("On the acquirer's merchant list");

@@ -1,5 +1,5 @@
 import { enterPin, press } from './support/app.ts';
-import { openConsole } from './support/console.ts';
+import { openConsole, sideBar } from './support/console.ts';
 import { expect, test } from './support/fixtures.ts';
 import {
   PASSWORD,
@@ -93,7 +93,7 @@ test('a rejected customer sees why, tries again, and staff approve while they wa
   await expect(page.getByTestId('account-number')).toBeHidden();
 
   const office = await openConsole(browser, server);
-  await office.getByRole('link', { name: 'Identity checks' }).click();
+  await sideBar(office).getByRole('link', { name: 'Identity checks' }).click();
   await office.getByRole('link', { name: 'Adéṣọ̀lá Bello' }).click();
   await expect(office.getByRole('img', { name: 'Selfie' })).toBeVisible();
   await press(office, 'Approve');

@@ -24,6 +24,10 @@ export async function openConsole(
   return Object.assign(page, { staff });
 }
 
+export function sideBar(page: Page): Locator {
+  return page.getByRole('navigation', { name: 'Pages' });
+}
+
 /** Opens a decision's dialog, fills in its fields by label and its reason, confirms, and waits for it to close. */
 export async function decide(
   within: Page | Locator,
