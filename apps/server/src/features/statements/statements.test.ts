@@ -1,6 +1,7 @@
 import type { QueryOf } from '@naira/contract';
 import {
   DAY_MS,
+  HOUR_MS,
   MINUTE_MS,
   addDays,
   decimalNaira,
@@ -46,7 +47,11 @@ function expectToAddUp(rows: Row[]) {
 test('charges are itemised, and a reversal is a debit and a later refund', async () => {
   await server.changeConfig(({ levies }) => void (levies.stampDuty.on = true));
   const customer = await owner();
-  await customer.transfer({ accountNumber: '1000000002', amountKobo: naira(10_000), narration: 'Rent' });
+  const { createdAt } = await customer.transfer({
+    accountNumber: '1000000002',
+    amountKobo: naira(10_000),
+    narration: 'Rent',
+  });
   await server.advance(MINUTE_MS);
   await server.changeConfig(({ levies }) => void (levies.stampDuty.on = false));
 
@@ -64,7 +69,8 @@ test('charges are itemised, and a reversal is a debit and a later refund', async
     ['Stamp duty refund', '', '50.00', '100000.00'],
     ['Closing balance', '', '', '100000.00'],
   ]);
-  expect(rows[2]).toMatchObject({ Narration: 'Rent', Time: expect.stringMatching(/^09:00:\d\d$/) });
+  const lagosTime = new Date(Date.parse(createdAt) + HOUR_MS).toISOString().slice(11, 19);
+  expect(rows[2]).toMatchObject({ Narration: 'Rent', Time: lagosTime });
 });
 
 test('any period opens and closes on the balances that the wallet had at Lagos midnight', async () => {
