@@ -10,12 +10,11 @@ import {
   useQuery,
 } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
-import { api, change } from './client';
+import { api } from './client';
 import { whenReadsMayStart } from './launch';
 import { queryClient } from './query-client';
 
 type UntypedCall = <Response>(name: RouteName, request?: AnyRequest) => Promise<Response>;
-const write = change as UntypedCall;
 
 async function read<Response>(name: RouteName, request?: AnyRequest): Promise<Response> {
   await whenReadsMayStart();
