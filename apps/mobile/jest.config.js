@@ -13,8 +13,6 @@ const PUBLISHED_AS_MODULES = [
 
 module.exports = {
   testTimeout: 120_000,
-  // The app's cache and reconnection timers are meant to outlive any screen.
-  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     displayName: platform,
