@@ -7,7 +7,6 @@ import { openDatabase } from '../platform/database/open-database.ts';
 import { createLog } from '../platform/log.ts';
 import { readSettings } from '../platform/settings.ts';
 import { StartupError } from '../platform/startup-error.ts';
-import { createMetricsServer } from './metrics.ts';
 import { welcomeAdministrators } from './sandbox-administrators.ts';
 import { welcomeText } from './welcome-text.ts';
 
@@ -33,7 +32,8 @@ export async function serve(options: ServeOptions, publicDir: string): Promise<v
     publicDir: existsSync(publicDir) ? publicDir : undefined,
   });
 
-  const metrics = metricsPort === undefined ? undefined : createMetricsServer(app);
+  const metrics =
+    metricsPort === undefined ? undefined : (await import('./metrics.ts')).createMetricsServer(app);
   if (metrics) await listen(metrics, { port: metricsPort, host: metricsHost }, '--metrics-');
   await listen(app.server, { port, host }, '--');
   const consoleText = settings.mode === 'sandbox' ? await welcomeAdministrators(app.context) : '';

@@ -6,8 +6,7 @@ import {
   Refusal,
 } from '@naira/contract';
 import { MINUTE_MS, formatPhone, fullName } from '@naira/rules';
-import { verifyAuthenticationResponse, verifyRegistrationResponse } from '@simplewebauthn/server';
-import { cose, decodeClientDataJSON, isoBase64URL } from '@simplewebauthn/server/helpers';
+
 import { spendAttempt } from '../../platform/attempts.ts';
 import type { Context } from '../../platform/context.ts';
 import type { Settings } from '../../platform/settings.ts';
@@ -16,7 +15,8 @@ import type { PasskeyRow } from './schema.ts';
 
 const CHALLENGE_LIFETIME_MS = 5 * MINUTE_MS;
 const ONE_USE = { what: 'uses of one passkey prompt', most: 1, windowMs: 2 * CHALLENGE_LIFETIME_MS };
-const ALGORITHMS = [cose.COSEALG.ES256, cose.COSEALG.RS256];
+/** By COSE number. */
+const ALGORITHMS = { ES256: -7, RS256: -257 };
 const USE = 'use a passkey';
 
 export type PasskeyKey = Pick<PasskeyRow, 'credentialId' | 'publicKey' | 'counter'>;
@@ -30,11 +30,11 @@ export function creationOptions(
     challenge: newChallenge(context, `add a passkey for ${user.id}`),
     rp: { id: relyingPartyId(context.settings), name: 'Naira Wallet' },
     user: {
-      id: isoBase64URL.fromUTF8String(user.id),
+      id: Buffer.from(user.id).toString('base64url'),
       name: formatPhone(user.phone),
       displayName: fullName(user),
     },
-    pubKeyCredParams: ALGORITHMS.map((alg) => ({ type: 'public-key', alg })),
+    pubKeyCredParams: Object.values(ALGORITHMS).map((alg) => ({ type: 'public-key', alg })),
     excludeCredentials: existing.map(({ credentialId }) => ({ type: 'public-key', id: credentialId })),
     authenticatorSelection: { residentKey: 'required', userVerification: 'required' },
   };
@@ -54,6 +54,8 @@ export function readNewPasskey(
   { id, ...response }: NewPasskey,
 ): Promise<PasskeyKey> {
   return check(context, `add a passkey for ${userId}`, response.clientDataJSON, async (expected) => {
+    // Loaded on first use, here and below, as the library takes over 20 MB.
+    const { verifyRegistrationResponse } = await import('@simplewebauthn/server');
     const { registrationInfo } = await verifyRegistrationResponse({
       ...expected,
       response: { ...envelope(id), response },
@@ -62,7 +64,7 @@ export function readNewPasskey(
     return (
       made && {
         credentialId: made.id,
-        publicKey: isoBase64URL.fromBuffer(made.publicKey),
+        publicKey: Buffer.from(made.publicKey).toString('base64url'),
         counter: made.counter,
       }
     );
@@ -76,12 +78,13 @@ export function checkProof(
   { id, ...response }: PasskeyProof,
 ): Promise<number> {
   return check(context, USE, response.clientDataJSON, async (expected) => {
+    const { verifyAuthenticationResponse } = await import('@simplewebauthn/server');
     const { verified, authenticationInfo } = await verifyAuthenticationResponse({
       ...expected,
       response: { ...envelope(id), response },
       credential: {
         id: key.credentialId,
-        publicKey: isoBase64URL.toBuffer(key.publicKey),
+        publicKey: new Uint8Array(Buffer.from(key.publicKey, 'base64url')),
         counter: key.counter,
       },
     });
@@ -111,6 +114,7 @@ async function check<Result>(
 ): Promise<Result> {
   const { keys, clock, settings, log } = context;
   async function judge(): Promise<{ result: Result; challenge: string } | undefined> {
+    const { decodeClientDataJSON } = await import('@simplewebauthn/server/helpers');
     const { challenge, origin } = decodeClientDataJSON(clientDataJSON);
     const [sealedPurpose, expiresAtMs] = keys
       .openBytes(Buffer.from(challenge, 'base64url'))
