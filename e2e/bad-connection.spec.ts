@@ -239,3 +239,13 @@ test("the browser's Back asks before it leaves a half-filled form", async ({ pag
   await press(page, 'Leave');
   await expect(page.getByTestId('balance')).toBeVisible();
 });
+
+test("a change that arrives during a screen's first read is not missed", async ({ page, server }) => {
+  const customer = await server.customer(FUNDED);
+  await openApp(page, customer);
+  const held = new Promise((hold) => void page.route('**/v1/transactions*', hold, { times: 1 }));
+  await press(page, 'See all');
+  await held;
+  await server.deposit(customer, naira(500));
+  await expect(page.getByRole('button', { name: /\+₦500\.00/ })).toBeVisible({ timeout: 5000 });
+});

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@naira/rules';
-import { queryClient } from './query-client';
+import { queryClient, refreshEverything } from './query-client';
 
 const LONGEST_WAIT_MS = 2 * SECOND_MS;
 
@@ -29,6 +29,6 @@ export async function whenReadsMayStart(): Promise<void> {
 
 /** Reads whatever may have changed while no live events came. */
 export function catchUp(): void {
-  void queryClient.invalidateQueries({}, { cancelRefetch: !held });
+  void (held ? queryClient.invalidateQueries({}, { cancelRefetch: false }) : refreshEverything());
   releaseReads();
 }

@@ -1,6 +1,6 @@
 import { Unreachable } from '@naira/contract/client';
 import { MINUTE_MS } from '@naira/rules';
-import { QueryClient } from '@tanstack/react-query';
+import { QueryClient, type QueryFilters } from '@tanstack/react-query';
 
 /** Keys are `[topic, route name, request]`. */
 export const queryClient = new QueryClient({
@@ -16,12 +16,18 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** Invalidating alone would keep the answer to a first read that set out before the change. */
+async function refresh(filters: QueryFilters): Promise<void> {
+  await queryClient.cancelQueries({ ...filters, type: 'active' });
+  await queryClient.invalidateQueries(filters);
+}
+
 /** Reads these topics again. Home sums up every feature, so it always comes along. */
 export async function refreshTopics(topics: readonly string[]): Promise<void> {
   const stale = new Set<unknown>([...topics, 'home']);
-  await queryClient.invalidateQueries({ predicate: (query) => stale.has(query.queryKey[0]) });
+  await refresh({ predicate: (query) => stale.has(query.queryKey[0]) });
 }
 
 export async function refreshEverything(): Promise<void> {
-  await queryClient.invalidateQueries();
+  await refresh({});
 }
