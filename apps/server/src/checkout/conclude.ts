@@ -1,8 +1,10 @@
 import { kobo } from '@naira/rules';
+import { ERASED } from '../identity/customer-hooks.ts';
 import type { Books } from '../ledger/books.ts';
 import { creditWallet, giveBack } from '../ledger/movements.ts';
 import type { TransactionRow } from '../ledger/schema.ts';
-import type { Outcome } from '../providers/payments-provider.ts';
+import { notify } from '../operations/notify.ts';
+import type { Delivery, Outcome } from '../providers/payments-provider.ts';
 import { addStep } from './follow-up.ts';
 
 const LONGEST_REASON = 200;
@@ -20,6 +22,22 @@ export function concludeAsPaid(
     sealedDelivery: outcome.delivery ? books.context.keys.seal(JSON.stringify(outcome.delivery)) : null,
   });
   if (outcome.undeliveredUnits) refundUnits(books, payment, outcome.undeliveredUnits);
+}
+
+/** Staff can settle a purchase as paid before its token or PINs come, and a PIN may be sent only once. */
+export function keepLateDelivery(books: Books, payment: TransactionRow, delivery: Delivery): void {
+  const { id, userId, status, deliverable, sealedDelivery, counterparty } = payment;
+  if (status !== 'successful' || !deliverable || sealedDelivery || counterparty.name === ERASED) return;
+  books.amend(payment, { sealedDelivery: books.context.keys.seal(JSON.stringify(delivery)) });
+  books.changed(userId, ['tokens']);
+  const what = deliverable === 'token' ? 'token' : 'exam PIN';
+  notify(books, {
+    userId,
+    title: `Your ${what} has arrived`,
+    text: `The ${what} for your payment to ${counterparty.name} is now in Naira Wallet.`,
+    link: `/transactions/${id}`,
+    channels: ['sms'],
+  });
 }
 
 /** Gives back the amount, the charges and the day's allowance. */

@@ -18,14 +18,9 @@ export async function checkOnPrompt(context: Context, payment: TransactionRow): 
   const { id, userId, status } = payment;
   const outcome = await requeryOrder(context, payment);
   if (outcome.status === 'successful' || outcome.status === 'failed') {
-    if (outcome.status === status) return;
-    await resolvePayment(context, {
-      id,
-      userId,
-      outcome,
-      source: status === 'successful' ? 'recheck' : 'webhook',
-    });
-  } else if (status === 'successful') {
+    const isReturn = status === 'successful' && outcome.status === 'failed';
+    await resolvePayment(context, { id, userId, outcome, source: isReturn ? 'recheck' : 'webhook' });
+  } else if (status === 'successful' || (status !== 'pending' && outcome.status === 'pending')) {
     // Nothing else would ask about this payment again, so the sender must.
     throw new Refusal('provider_unavailable', 'The provider did not confirm this. Send it again later.');
   }

@@ -4,7 +4,7 @@ import type { TransactionRow } from '../ledger/schema.ts';
 
 import { notFound } from '../platform/not-found.ts';
 import type { Outcome } from '../providers/payments-provider.ts';
-import { concludeAsPaid, concludeAsUnpaid } from './conclude.ts';
+import { concludeAsPaid, concludeAsUnpaid, keepLateDelivery } from './conclude.ts';
 import { withUnitsCounted } from './count-units.ts';
 import { addStep, closeOpenQuestion, keepChecking, reportLateSuccess } from './follow-up.ts';
 import { type ReportSource, judgeReport } from './judge-report.ts';
@@ -44,6 +44,8 @@ export async function applyReport(
   if (payment.status === 'pending' && source === 'reply') addStep(books, payment, 'sent');
   if (source === 'recheck' || (source === 'requery' && payment.status === 'pending'))
     addStep(books, payment, 'checked');
+  if (source === 'webhook' && outcome.status === 'successful' && outcome.delivery)
+    keepLateDelivery(books, payment, outcome.delivery);
 
   const ruling = judgeReport(payment, source, outcome);
   switch (ruling) {

@@ -1,13 +1,32 @@
 import { DAY_MS, MINUTE_MS, naira } from '@naira/rules';
 import { expect, test } from 'vitest';
+import { addMember } from '../../identity/staff/members.ts';
+import { startStaffSession } from '../../identity/staff/staff-sessions.ts';
 import { signWebhook } from '../../platform/http/webhook-signature.ts';
+import { transact } from '../../platform/work.ts';
 import { THROTTLED } from '../../testing/fakes/fake-http.ts';
+import { FAKE_TOKEN } from '../../testing/fakes/fake-vtpass.ts';
 import { useLiveServer } from '../../testing/fakes/live-server.ts';
+import { secondApproval } from '../../testing/second-approval.ts';
 import { refusalOf } from '../../testing/test-server.ts';
 
 const live = useLiveServer();
 const openCases = async () =>
   (await live.operations('GET /ops/v1/cases', { query: { status: 'open' } })).items;
+
+async function settleAsPaid({ id }) {
+  await live.advance(10 * MINUTE_MS);
+  const item = (await openCases()).find(({ transactionId }) => transactionId === id);
+  const asked = await live.operations('POST /ops/v1/cases/:id/settlement', {
+    params: { id: item.id },
+    body: { paid: true, reason: 'The provider confirmed it by email' },
+  });
+  const colleague = { name: 'Tayo Ade', email: `${id}@example.com`, role: 'operations' } as const;
+  const token = await transact(live.server.context, async (work) =>
+    startStaffSession(work, await addMember(work, colleague)),
+  );
+  await secondApproval({ api: live.server.clientFor(token) }, asked);
+}
 
 test("a deposit is booked once, from the provider's record and not the event", async () => {
   const ola = await live.customer();
@@ -124,6 +143,49 @@ test("a NECO PIN comes by Pairgate's signed webhook, even if the reply was lost"
     amountKobo: naira(2100),
     pins: [{ pin: '012345678901' }],
   });
+});
+
+test('a PIN that comes after staff settled its purchase is kept, and never replaced', async () => {
+  const ola = await live.customer(5000);
+  const bill = await ola.api('POST /v1/bills', { body: { ...ola.pay(), billerCode: 'neco' } });
+  await settleAsPaid(bill);
+  for (const pin of ['012345678901', '999999999999']) {
+    const event = { ...live.fakes.pairgate.purchases.at(-1), status: 'successful', pin };
+    const signed = `1799222400.${JSON.stringify(event)}`;
+    await live.post('/webhooks/pairgate', event, {
+      'x-pairgate-timestamp': '1799222400',
+      'x-pairgate-signature': signWebhook(live.fakes.env.PAIRGATE_WEBHOOK_SECRET, signed),
+    });
+  }
+  expect((await ola.transaction(bill.id)).pins).toMatchObject([{ pin: '012345678901' }]);
+  expect(await ola.balance()).toBe(naira(2900));
+});
+
+test('a token that comes after staff settled its purchase is kept, and its buyer is told once', async () => {
+  const ola = await live.customer(5000);
+  live.fakes.vtpass.deliveries.push({});
+  const meter = { billerCode: 'ikeja-electric', productCode: 'prepaid', customerId: '45000000000' };
+  const bill = await ola.api('POST /v1/bills', { body: { ...ola.pay(), ...meter, amountKobo: naira(2000) } });
+  await settleAsPaid(bill);
+  const requestId = bill.providerReference;
+  live.fakes.vtpass.purchases.get(requestId).token = FAKE_TOKEN;
+  for (let time = 0; time < 2; time++)
+    await live.post('/webhooks/vtpass', { type: 'transaction-update', data: { requestId } });
+  expect(await ola.transaction(bill.id)).toMatchObject({ status: 'successful', token: FAKE_TOKEN });
+  const { items } = await ola.api('GET /v1/notifications');
+  expect(items.filter(({ title }) => title === 'Your token has arrived')).toHaveLength(1);
+});
+
+test('word of a success after a refund is not acknowledged until the provider answers', async () => {
+  const ola = await live.customer(10_000);
+  const { id, providerReference: reference } = await ola.transfer({ accountNumber: '1000000001' });
+  live.fakes.flutterwave.transfers.at(-1).status = 'SUCCESSFUL';
+  live.fakes.flutterwave.refuseNext('GET /transfers', THROTTLED);
+  expect(await live.fromFlutterwave('transfer.completed', { reference })).toBe(424);
+  expect(await live.fromFlutterwave('transfer.completed', { reference })).toBe(200);
+  expect(await openCases()).toContainEqual(
+    expect.objectContaining({ kind: 'late_success', transactionId: id }),
+  );
 });
 
 test('a biller that no provider serves cannot be paid', async () => {
