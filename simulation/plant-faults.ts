@@ -31,7 +31,12 @@ const FAULTS: [about: string, file: string, sound: string, faulty: string][] = [
   ],
   ['An early withdrawal keeps its interest', 'features/vault/plan-payments.ts', 'koboDays: 0,', ''],
   ['A credit collects no arrears', 'features/loans/loans.ts', 'react: collectFromCredits,', ''],
-  ['A frozen account takes a deposit', 'checkout/deposits/receive-deposit.ts', ' && open.has(userId)', ''],
+  [
+    'An account that is being deleted takes a deposit',
+    'checkout/deposits/receive-deposit.ts',
+    ' && open.has(userId)',
+    '',
+  ],
 ];
 
 const root = fileURLToPath(new URL('..', import.meta.url));

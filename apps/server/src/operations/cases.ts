@@ -35,3 +35,21 @@ export async function closeCase(
     .execute();
   queueChanged(work, casesQueue.name);
 }
+
+/** For evidence that outweighs one person's word. A case that two people decided stays closed. */
+export async function reopenIfDismissed(
+  work: Work,
+  { kind, subject }: Pick<CaseRow, 'kind' | 'subject'>,
+): Promise<void> {
+  const decision = work.db
+    .selectFrom('approvals')
+    .select('id')
+    .where((where) => where.and({ kind, subject, status: 'approved' }));
+  await work.db
+    .updateTable('cases')
+    .set({ resolvedAt: null, resolution: null, resolvedBy: null })
+    .where((where) => where.and({ kind, subject }))
+    .where((where) => where.not(where.exists(decision)))
+    .execute();
+  queueChanged(work, casesQueue.name);
+}

@@ -1,7 +1,7 @@
 import { type Day, formatNaira } from '@naira/rules';
 import { bookedAmong } from '../../checkout/deposits/confirm-deposit.ts';
 import { checkOnPrompt } from '../../checkout/prompted-check.ts';
-import { type NewCase, openCase } from '../../operations/cases.ts';
+import { type NewCase, openCase, reopenIfDismissed } from '../../operations/cases.ts';
 import type { Context } from '../../platform/context.ts';
 import { transact } from '../../platform/work.ts';
 import { inMicroNaira } from '../../providers/micro-naira.ts';
@@ -100,7 +100,12 @@ async function report(
 }
 
 function raise(context: Context, details: Omit<NewCase, 'kind'> & Partial<NewCase>): Promise<void> {
-  return transact(context, (work) => openCase(work, { kind: 'reconciliation', ...details }));
+  const item: NewCase = { kind: 'reconciliation', ...details };
+  return transact(context, async (work) => {
+    await openCase(work, item);
+    // It was closed as never paid, and the provider's own records say that it was.
+    if (item.kind === 'late_success') await reopenIfDismissed(work, item);
+  });
 }
 
 /** Our books moved the face amount. Whatever more or less the provider moved is its fee or our commission. */

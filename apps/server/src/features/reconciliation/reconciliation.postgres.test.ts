@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { HTML_PAGE } from '../../testing/fakes/fake-http.ts';
 import { FAKE_TOKEN } from '../../testing/fakes/fake-vtpass.ts';
 import { useLiveServer } from '../../testing/fakes/live-server.ts';
+import { secondApproval } from '../../testing/second-approval.ts';
 
 const live = useLiveServer();
 const today = () => lagosDay(live.server.context.clock.now());
@@ -182,4 +183,19 @@ test('each kind of difference becomes one case, and a confirmed return is refund
   });
   await reconcile();
   expect(await openCases()).toHaveLength(4);
+
+  const params = { id: cases.find(({ kind }) => kind === 'late_success').id };
+  await live.operations('POST /ops/v1/cases/:id/dismissal', {
+    params,
+    body: { reason: 'It was never paid' },
+  });
+  expect(await openCases()).toHaveLength(3);
+  await reconcile();
+  expect(await openCases()).toHaveLength(4);
+
+  const writeOff = { recoverKobo: 0, reason: 'It was paid after all' };
+  const proposed = await live.operations('POST /ops/v1/cases/:id/recovery', { params, body: writeOff });
+  await secondApproval({ api: live.approver }, proposed);
+  await reconcile();
+  expect(await openCases()).toHaveLength(3);
 });

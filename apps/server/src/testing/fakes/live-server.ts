@@ -19,6 +19,7 @@ export interface LiveServer {
   server: TestServer;
   fakes: Fakes;
   operations: Client;
+  approver: Client;
   /** Moves the clock and waits for the work that falls due. */
   advance(byMs: number): Promise<void>;
   /** Signs up through the public routes, with the code that the fake SMS gateway was given. */
@@ -90,13 +91,14 @@ export function useLiveServer(options?: TestServerOptions): LiveServer {
       env,
       skippedMs: () => skippedMs,
     });
-    const token = await transact(live.server.context, async (work) =>
-      startStaffSession(
-        work,
-        await addMember(work, { name: 'Bisi Ade', email: 'bisi@example.com', role: 'operations' }),
-      ),
-    );
-    live.operations = live.server.clientFor(token);
+    const hire = async (name: string, email: string): Promise<Client> =>
+      live.server.clientFor(
+        await transact(live.server.context, async (work) =>
+          startStaffSession(work, await addMember(work, { name, email, role: 'operations' })),
+        ),
+      );
+    live.operations = await hire('Bisi Ade', 'bisi@example.com');
+    live.approver = await hire('Musa Bello', 'musa@example.com');
   });
   afterAll(async () => {
     const { server, fakes } = live;
