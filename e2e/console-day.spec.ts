@@ -155,8 +155,8 @@ test('three people empty every queue, and the books stay sound', async ({ browse
   await lead.getByLabel('Registration number').fill('BN 7304600');
   await lead.getByLabel('Reason').fill('The certificate has arrived');
   await lead.keyboard.press('Control+Enter');
-  await expect(lead.getByRole('button', { name: 'Correct' })).toBeVisible();
   await expect(lead.getByRole('dialog')).toBeHidden();
+  await expect(lead.getByRole('button', { name: 'Correct' })).toBeVisible();
 
   const admin = await openConsole(browser, demo, 'admin');
   await visit(admin, 'Approvals');

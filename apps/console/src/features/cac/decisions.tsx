@@ -53,7 +53,9 @@ export function Decisions({ filing }: { filing: StaffCacFiling }): ReactNode {
           load={() => api('GET /ops/v1/cac/filings/:id/certificate', { params })}
         />
       )}
-      {(filing.certificateUrl || canMoveFiling(filing.status, 'approved')) && <Approval filing={filing} />}
+      {(filing.certificateUrl || canMoveFiling(filing.status, 'approved')) && (
+        <Approval key={filing.status} filing={filing} />
+      )}
     </>
   );
 }
