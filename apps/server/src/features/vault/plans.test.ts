@@ -1,7 +1,9 @@
 import { DAY_MS, addDays, formatDay, kobo, naira } from '@naira/rules';
 import { expect, test } from 'vitest';
+import { pay } from '../../checkout/pay.ts';
 import { startTestPlan } from '../../testing/test-plan.ts';
 import { refusalOf, useTestServer } from '../../testing/test-server.ts';
+import { topUpPayment, withdrawalPayment } from './plan-payments.ts';
 
 const server = useTestServer();
 const saver = () => server.customer({ balanceKobo: naira(10_000) });
@@ -161,4 +163,21 @@ test('the audit finds an ended plan that holds money or was paid the wrong inter
     `Plan ${plan.id} is matured but still holds 100 kobo`,
     `Plan ${plan.id} should have been paid 5 kobo of interest but its entries give 0`,
   ]);
+});
+
+test('a withdrawal sees a top-up that shares its batch, and leaves the plan open', async () => {
+  const ada = await saver();
+  const plan = await startTestPlan(ada, 30);
+  await plan.topUp(naira(1_000));
+
+  // Asked for in one turn of the event loop, which no two HTTP requests can be made to do.
+  const payIn = (kind, amountKobo) =>
+    pay(
+      server.context,
+      kind,
+      { userId: ada.id, authority: 'standing order', reference: ada.pay().reference },
+      { id: plan.id, amountKobo },
+    );
+  await Promise.all([payIn(topUpPayment, naira(500)), payIn(withdrawalPayment, naira(1_000))]);
+  expect(await plan.read()).toMatchObject({ status: 'active', balanceKobo: naira(500) });
 });
